@@ -1,0 +1,14 @@
+import { useColorScheme } from 'react-native';
+
+import colors from '@/constants/colors.json';
+
+export type ThemeColors = typeof colors.light & typeof colors.fixed;
+export type ColorName = keyof ThemeColors;
+
+const LIGHT_COLORS: ThemeColors = { ...colors.light, ...colors.fixed };
+const DARK_COLORS: ThemeColors = { ...colors.dark, ...colors.fixed };
+
+/** Returns token values for props that take no className: icons, SVG, gradients and the navigation theme. */
+export function useThemeColors(): ThemeColors {
+  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}

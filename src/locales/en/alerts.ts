@@ -1,0 +1,3 @@
+import type { alerts as ptBR } from '../pt-BR/alerts';
+
+export const alerts: typeof ptBR = {};

@@ -1,0 +1,3 @@
+import type { auth as ptBR } from '../pt-BR/auth';
+
+export const auth: typeof ptBR = {};

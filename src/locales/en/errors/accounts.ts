@@ -1,0 +1,3 @@
+import type { accountsErrors as ptBR } from '@/locales/pt-BR/errors/accounts';
+
+export const accountsErrors: typeof ptBR = {};

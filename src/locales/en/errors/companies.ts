@@ -1,0 +1,3 @@
+import type { companiesErrors as ptBR } from '@/locales/pt-BR/errors/companies';
+
+export const companiesErrors: typeof ptBR = {};

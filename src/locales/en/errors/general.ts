@@ -1,0 +1,3 @@
+import type { generalErrors as ptBR } from '@/locales/pt-BR/errors/general';
+
+export const generalErrors: typeof ptBR = {};

@@ -1,0 +1,3 @@
+import type { exportsText as ptBR } from '../pt-BR/exports';
+
+export const exportsText: typeof ptBR = {};

@@ -1,0 +1,3 @@
+import type { fees as ptBR } from '../pt-BR/fees';
+
+export const fees: typeof ptBR = {};

@@ -1,0 +1,3 @@
+import type { integrations as ptBR } from '../pt-BR/integrations';
+
+export const integrations: typeof ptBR = {};

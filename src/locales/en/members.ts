@@ -1,0 +1,3 @@
+import type { members as ptBR } from '../pt-BR/members';
+
+export const members: typeof ptBR = {};

@@ -1,0 +1,3 @@
+import type { onboarding as ptBR } from '../pt-BR/onboarding';
+
+export const onboarding: typeof ptBR = {};

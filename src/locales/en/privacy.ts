@@ -1,0 +1,3 @@
+import type { privacy as ptBR } from '../pt-BR/privacy';
+
+export const privacy: typeof ptBR = {};

@@ -1,0 +1,3 @@
+import type { receipts as ptBR } from '../pt-BR/receipts';
+
+export const receipts: typeof ptBR = {};

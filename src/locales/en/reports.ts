@@ -1,0 +1,3 @@
+import type { reports as ptBR } from '../pt-BR/reports';
+
+export const reports: typeof ptBR = {};

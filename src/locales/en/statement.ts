@@ -1,0 +1,3 @@
+import type { statement as ptBR } from '../pt-BR/statement';
+
+export const statement: typeof ptBR = {};
