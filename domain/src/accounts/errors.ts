@@ -1,0 +1,18 @@
+export const accountErrorCodes = [
+  'passwordTooShort',
+  'passwordTooLong',
+  'invalidCredentials',
+  'wrongPassword',
+  'emailInUse',
+  'tooManyAttempts',
+  'invalidCode',
+  'codeExpired',
+  'codeAttemptsExceeded',
+  'codeResendTooSoon',
+  'codeLimitReached',
+  'emailNotSent',
+  'actionCodeRequired',
+  'sessionRevoked',
+  'soleOwner',
+  'companyHasOpenItems',
+] as const;

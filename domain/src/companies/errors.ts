@@ -1,0 +1,18 @@
+export const companyErrorCodes = [
+  'taxIdInUse',
+  'documentTooLarge',
+  'unsupportedDocument',
+  'companyAlreadySubmitted',
+  'unitNameInUse',
+  'unitLimitReached',
+  'unitArchived',
+  'unitHasDevices',
+  'lastUnit',
+  'unitsRequired',
+  'tooManyUnits',
+  'alreadyMember',
+  'invitationExpired',
+  'lastOwner',
+  'invalidSerial',
+  'serialInUse',
+] as const;

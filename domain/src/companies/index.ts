@@ -1,0 +1,5 @@
+export * from './alerts';
+export * from './audit';
+export * from './documents';
+export * from './errors';
+export * from './operations';

@@ -1,0 +1,58 @@
+/** Every key has `read`. */
+export const apiScopes = ['read', 'charges', 'reconcile'] as const;
+export type ApiScope = (typeof apiScopes)[number];
+
+/** The key's hash is stored apart, where no client reads. */
+export interface ApiKey {
+  id: string;
+  companyId: string;
+  name: string;
+  prefix: string;
+  scopes: ApiScope[];
+  /** Null for every unit, later ones included. */
+  unitIds: string[] | null;
+  revoked: boolean;
+  lastUsedAt: string | null;
+  createdAt: string;
+}
+
+export interface WebhookEndpoint {
+  id: string;
+  companyId: string;
+  url: string;
+  createdAt: string;
+}
+
+export const webhookEventTypes = [
+  'sale.pending',
+  'sale.approved',
+  'sale.refused',
+  'sale.refunded',
+  'sale.chargeback',
+  'sale.expired',
+  'receivable.settled',
+  'payout.requested',
+  'payout.processing',
+  'payout.paid',
+  'payout.failed',
+  'test',
+] as const;
+export type WebhookEventType = (typeof webhookEventTypes)[number];
+
+/** One event for one endpoint. */
+export interface WebhookDelivery {
+  id: string;
+  companyId: string;
+  endpointId: string;
+  eventType: WebhookEventType;
+  /** The JSON request body, fixed when the event happened. */
+  body: string;
+  status: 'pending' | 'delivered' | 'failed';
+  attemptCount: number;
+  lastAttemptAt: string | null;
+  /** Null when the last attempt got no HTTP response. */
+  lastStatusCode: number | null;
+  /** Null once delivered or failed. */
+  nextAttemptAt: string | null;
+  createdAt: string;
+}

@@ -1,0 +1,1 @@
+export const integrationErrorCodes = ['apiKeyLimitReached', 'invalidWebhookUrl', 'webhookLimitReached'] as const;

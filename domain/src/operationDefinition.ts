@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import type { Permission } from './permissions';
+
+/** A deployed callable function. Related operations share one, and so share its warm instances. */
+export const callableNames = [
+  'sendCode',
+  'verifyCode',
+  'manageAccount',
+  'manageCompany',
+  'manageMember',
+  'manageDevice',
+  'createCharge',
+  'computeFees',
+  'requestWithdrawal',
+  'payBill',
+  'refundSale',
+  'reconcileEntries',
+  'manageApiKey',
+  'manageWebhook',
+  'writeAudit',
+] as const;
+export type CallableName = (typeof callableNames)[number];
+
+/**
+ * Who may call: anyone (`public`), a password sign-in (`password`), a code-verified user (`user`),
+ * or a member of the call's `companyId` whose role has the permission.
+ */
+export type OperationAccess = 'public' | 'password' | 'user' | Permission;
+
+export interface OperationDefinition {
+  callable: CallableName;
+  access: OperationAccess;
+  request: z.ZodType;
+  response: z.ZodType;
+}

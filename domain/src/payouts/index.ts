@@ -1,0 +1,4 @@
+export * from './documents';
+export * from './errors';
+export * from './operations';
+export * from './balance';

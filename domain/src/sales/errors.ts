@@ -1,0 +1,9 @@
+export const saleErrorCodes = [
+  'feeRuleMissing',
+  'amountBelowFee',
+  'dueDateInPast',
+  'dueDateTooFar',
+  'invalidPostalCode',
+  'invalidState',
+  'chargeNotPending',
+] as const;
