@@ -60,7 +60,7 @@ export interface SharedFile {
   uri: string;
   /** Read by Android, for example `text/csv`. */
   mimeType: string;
-  /** Read by iOS, for example `public.comma-separated-values-text`. */
+  /** Read by iOS, which appends the type's extension if it differs. Use `public.data` for an unregistered format. */
   uti: string;
 }
 
@@ -70,7 +70,7 @@ export interface PdfDocument {
   fileName: string;
 }
 
-/** Each method resolves when the share sheet closes, whether or not the user chose a target. */
+/** Each method opens the share sheet and resolves whether or not the user chooses a target. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
@@ -117,7 +117,7 @@ export interface Images {
   resizeToJpeg(uri: string, maxSidePx: number): Promise<string>;
 }
 
-/** `undetermined`: a request shows the system prompt. `denied`: only the phone's settings can grant it. */
+/** `undetermined`: a request shows the system prompt. `denied`: offer the phone's settings. */
 export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 
 interface CameraViewProps {
@@ -146,6 +146,7 @@ export interface SlipScannerProps extends CameraViewProps {
 /** The components render only the viewfinder and need `granted` permission; the screen draws guides and controls. */
 export interface Camera {
   getPermission(): Promise<CameraPermission>;
+  /** Resolves to `granted` or `denied`. */
   requestPermission(): Promise<CameraPermission>;
   openSettings(): Promise<void>;
   DocumentCamera: ComponentType<DocumentCameraProps>;
