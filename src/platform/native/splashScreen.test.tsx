@@ -1,0 +1,20 @@
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+
+import { createSplashScreen } from './splashScreen';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+
+beforeEach(() => jest.clearAllMocks());
+
+test('keeps the splash screen visible after creation', () => {
+  createSplashScreen();
+
+  expect(preventAutoHideAsync).toHaveBeenCalledTimes(1);
+  expect(hide).not.toHaveBeenCalled();
+});
+
+test('hides the splash screen on request', () => {
+  createSplashScreen().hide();
+
+  expect(hide).toHaveBeenCalledTimes(1);
+});
