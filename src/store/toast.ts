@@ -1,11 +1,17 @@
 import { create } from 'zustand';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'success' | 'error';
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** In mount order. Only the last host, which is the topmost, shows the toast. */
+  hostIds: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
 
 /** Replaces the visible toast, if any. */
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
@@ -14,4 +20,10 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that unregisters the host. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
+  return () => useToastStore.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
 }
