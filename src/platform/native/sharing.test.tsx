@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 test('shares text as a message', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction', activityType: null });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction', activityType: undefined });
 
   await sharing.shareText('Comprovante');
 
