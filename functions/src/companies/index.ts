@@ -1,0 +1,3 @@
+export const companyHandlers = {};
+export const companyEventHandlers = {};
+export const companyJobs = {};

@@ -1,0 +1,2 @@
+export const integrationHandlers = {};
+export const integrationJobs = {};

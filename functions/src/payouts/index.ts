@@ -1,0 +1,3 @@
+export const payoutHandlers = {};
+export const payoutEventHandlers = {};
+export const payoutJobs = {};

@@ -1,0 +1,3 @@
+export const saleHandlers = {};
+export const saleEventHandlers = {};
+export const saleJobs = {};
