@@ -1,1 +1,6 @@
-export const integrationErrorCodes = ['apiKeyLimitReached', 'invalidWebhookUrl', 'webhookLimitReached'] as const;
+export const integrationErrorCodes = [
+  'apiKeyLimitReached',
+  'invalidWebhookUrl',
+  'webhookAlreadyAdded',
+  'webhookLimitReached',
+] as const;

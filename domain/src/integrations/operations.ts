@@ -4,6 +4,10 @@ import { idSchema, nameSchema } from '../fields';
 import type { OperationDefinition } from '../operationDefinition';
 import { apiScopes } from './documents';
 
+/** Revoked keys do not count. */
+export const MAX_API_KEYS = 20;
+export const MAX_WEBHOOK_ENDPOINTS = 5;
+
 export const integrationOperations = {
   createApiKey: {
     callable: 'manageApiKey',
