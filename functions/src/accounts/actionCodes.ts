@@ -1,0 +1,75 @@
+import {
+  DomainError,
+  formatCents,
+  formatPixKey,
+  hasPermission,
+  type Permission,
+  type ProtectedAction,
+} from '@vintem/domain';
+import type { Handler } from '../callables/handler';
+import type { MemberContext } from '../core/context';
+import { consumeCode, issueCode, type CodeScope } from './emailCodes';
+import { EMAIL_TEXTS } from './emailTexts';
+import { sendCodeEmail } from './sendCodeEmail';
+
+const PERMISSION_BY_ACTION: Record<ProtectedAction['kind'], Permission> = {
+  withdrawToNewKey: 'sendPayout',
+  changePixKey: 'manageCompany',
+  grantOwner: 'manageMembers',
+};
+
+export const sendActionCode: Handler<'sendActionCode'> = async (context, { action }) => {
+  const permission = PERMISSION_BY_ACTION[action.kind];
+  if (!hasPermission(context.actor.role, permission)) {
+    throw new DomainError('permissionDenied', { message: `${action.kind} requires ${permission}` });
+  }
+
+  const { email, language } = context.user;
+  const { subject, heading, footnote } = EMAIL_TEXTS[language].action;
+  const instruction = describeAction(context, action);
+  await issueCode(context, getActionScope(context, action), (code) =>
+    sendCodeEmail(context, { to: email, language, code, subject, heading, instruction, footnote }),
+  );
+};
+
+/**
+ * Uses up the code that `sendActionCode` sent for this user, company and action. Call it after the action's other
+ * checks and outside `runAtomically`, whose retry would find the code used.
+ */
+export async function consumeActionCode(
+  context: MemberContext,
+  action: ProtectedAction,
+  code: string | null | undefined,
+): Promise<void> {
+  if (!code) {
+    throw new DomainError('actionCodeRequired', { message: `${action.kind} requires actionCode`, param: 'actionCode' });
+  }
+  await consumeCode(context, getActionScope(context, action), code, 'actionCode');
+}
+
+function getActionScope({ user, company }: MemberContext, action: ProtectedAction): CodeScope {
+  return { email: user.email, purpose: action.kind, binding: [user.id, company.id, ...getActionValues(action)] };
+}
+
+function getActionValues(action: ProtectedAction): string[] {
+  switch (action.kind) {
+    case 'withdrawToNewKey':
+      return [action.pixKey.type, action.pixKey.value, String(action.amountCents)];
+    case 'changePixKey':
+      return [action.pixKey.type, action.pixKey.value];
+    case 'grantOwner':
+      return [action.email];
+  }
+}
+
+function describeAction({ user, company }: MemberContext, action: ProtectedAction): string {
+  const texts = EMAIL_TEXTS[user.language].action;
+  switch (action.kind) {
+    case 'withdrawToNewKey':
+      return texts.withdrawToNewKey(company.tradeName, formatCents(action.amountCents), formatPixKey(action.pixKey));
+    case 'changePixKey':
+      return texts.changePixKey(company.tradeName, formatPixKey(action.pixKey));
+    case 'grantOwner':
+      return texts.grantOwner(company.tradeName, action.email);
+  }
+}
