@@ -47,7 +47,7 @@ export function Amount({
   const { t } = useTranslation();
   const isHidden = usePreferencesStore((state) => state.areAmountsHidden && !isAlwaysVisible);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const [shrinkRatio, setShrinkRatio] = useState(1);
+  const [maxWidth, setMaxWidth] = useState(Infinity);
 
   const { fontSize, prefixFontSize, lineHeight, weight: defaultWeight } = SIZES[size];
   const text = buildAmountText(isHidden ? 0 : cents, hasPlusSign);
@@ -56,7 +56,7 @@ export function Amount({
   const spacingWidth = letterSpacing * (text.prefix.length + digits.length);
   const textWidth = computeTextWidth(text.prefix, prefixFontSize) + computeTextWidth(digits, fontSize) + spacingWidth;
   const naturalWidth = Math.ceil(textWidth * fontScale);
-  const scale = fontScale * shrinkRatio;
+  const scale = fontScale * Math.min(1, maxWidth / naturalWidth);
 
   function getLabel(): string {
     const amount = formatCents(Math.abs(cents));
@@ -68,7 +68,7 @@ export function Amount({
 
   function fitToWidth(width: number): void {
     // A hidden screen reports width 0, and pixel rounding changes a width by less than 1.
-    if (width > 0) setShrinkRatio(width > naturalWidth - 1 ? 1 : width / naturalWidth);
+    if (width > 0) setMaxWidth(width > naturalWidth - 1 ? Infinity : width);
   }
 
   return (

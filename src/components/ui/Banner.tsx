@@ -47,7 +47,12 @@ export function Banner({ message, title, tone = 'neutral', icon, onPress }: Bann
 
   if (onPress) {
     return (
-      <Pressable role="button" onPress={() => onPress()} className={clsx(className, 'active:opacity-70')}>
+      <Pressable
+        role="button"
+        aria-label={title ? `${title}, ${message}` : message}
+        onPress={() => onPress()}
+        className={clsx(className, 'active:opacity-70')}
+      >
         {content}
         <Icon name="chevron-forward" size={16} tone={textTone} />
       </Pressable>

@@ -27,7 +27,7 @@ export function Chip({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? label}
       // `aria-selected` is invalid on the button role in ARIA; the native state has no such restriction.
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}

@@ -130,7 +130,8 @@ function Row<Item>({ item, isFirst, isLast, isNew, renderItem }: RowProps<Item>)
         className={clsx(
           'overflow-hidden border-x border-border bg-surface',
           isFirst && 'rounded-t-card border-t',
-          isLast && 'rounded-b-card border-b',
+          // Rows overlap by one point, which covers FlashList's rounding of their heights.
+          isLast ? 'rounded-b-card border-b' : '-mb-px pb-px',
         )}
       >
         {isNew ? <SlideIn offsetY={-24}>{renderItem(item)}</SlideIn> : renderItem(item)}

@@ -52,7 +52,7 @@ export function ListRow({
           </TextSlot>
         </View>
         {trailing ? (
-          <View className={clsx('gap-0.5', isLargeText ? 'items-start' : 'max-w-[55%] items-end')}>
+          <View className={isLargeText ? 'items-start gap-0.5' : 'max-w-[55%] items-end gap-px'}>
             <TextSlot variant="label" weight="regular" tone="secondary" numberOfLines={2}>
               {trailing}
             </TextSlot>

@@ -40,6 +40,7 @@ export function OptionList<Value extends string | number | null>(props: OptionLi
           <Pressable
             key={String(value)}
             role={role}
+            aria-label={description ? `${label}, ${description}` : label}
             aria-checked={isChecked(value)}
             disabled={isDisabled}
             onPress={() => selectValue(value)}

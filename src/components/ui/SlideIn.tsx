@@ -3,6 +3,7 @@ import type { ViewStyle } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const DURATION_MS = 220;
+const INITIAL_OPACITY = 0.4;
 
 interface SlideInProps {
   /** The vertical offset at the start: positive enters from below. */
@@ -20,7 +21,7 @@ export function SlideIn({ offsetY, style, children }: SlideInProps): ReactElemen
   }, [progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: INITIAL_OPACITY + (1 - INITIAL_OPACITY) * progress.get(),
     transform: [{ translateY: (1 - progress.get()) * offsetY }],
   }));
 

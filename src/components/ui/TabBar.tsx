@@ -67,7 +67,7 @@ interface TabIconProps {
 function TabIcon({ name, isSelected, badge }: TabIconProps): ReactElement {
   if (name === 'pix') {
     return (
-      <View className="-mt-[26px] h-[60px] w-[60px] items-center justify-center rounded-full border-4 border-surface bg-primary">
+      <View className="-mt-[26px] h-[60px] w-[60px] items-center justify-center rounded-full border-4 border-surface bg-primary shadow-md">
         <Icon name="pix" size={26} tone="onPrimary" />
       </View>
     );

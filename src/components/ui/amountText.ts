@@ -5,7 +5,7 @@ export const HIDDEN_DIGITS = '••••';
 const DIGIT_WIDTH_EM = 0.648;
 
 /** Advance widths of Inter SemiBold with tabular figures, for the characters that differ from a digit. */
-const CHARACTER_WIDTHS_EM: Record<string, number> = { ' ': 0.27, '.': 0.27, ',': 0.27, '•': 0.5 };
+const CHARACTER_WIDTHS_EM: Record<string, number> = { ' ': 0.27, '.': 0.27, ',': 0.27, '•': 0.52 };
 
 interface AmountText {
   /** The sign and the currency symbol, with a trailing space. */
