@@ -1,3 +1,29 @@
 import type { generalErrors as ptBR } from '@/locales/pt-BR/errors/general';
 
-export const generalErrors: typeof ptBR = {};
+export const generalErrors: typeof ptBR = {
+  invalidAmount: 'Enter a valid amount',
+  invalidTaxId: 'Enter a CNPJ (14 characters) or a CPF (11 digits)',
+  invalidCnpj: 'Invalid CNPJ',
+  invalidCpf: 'Invalid CPF',
+  invalidPixKey: 'Invalid Pix key',
+  ambiguousPixKey: 'This key can be a CPF or a phone number. Choose its type.',
+  invalidSlipLength: 'A slip line has 47 or 48 digits',
+  invalidSlipLine: 'Invalid slip line. Check the digits.',
+  required: 'Fill in this field',
+  nameTooLong: 'Use at most 120 characters',
+  descriptionTooLong: 'Use at most 140 characters',
+  invalidEmail: 'Enter a valid e-mail address',
+  invalidDate: 'Invalid date',
+  amountAboveLimit: 'The limit is R$ 1.000.000,00',
+  invalidRequest: 'Some of the details were not accepted. Check them and try again.',
+  unauthenticated: 'We could not confirm your session. Try again, or sign in once more.',
+  permissionDenied: 'You do not have access to this. Talk to the company’s owner.',
+  notFound: 'We could not find this item.',
+  companyNotActive: 'Available only while the company is approved and active.',
+  idempotencyConflict: 'This request was already sent with other details. Check the history before repeating it.',
+  providerUnavailable: 'The payment service did not respond. Try again in a moment.',
+  busy: 'We are handling many requests right now. Try again in a moment.',
+  offline: 'You are offline',
+  timeout: 'The response took too long. Try again.',
+  internal: 'Something went wrong on our side. Try again.',
+};

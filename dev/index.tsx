@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+import { use, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App, type AppProps } from '@/App';
+import { createSecurePersistence } from '@/services/core/backend';
+
+import { createEmulatorBackend } from './app/createEmulatorBackend';
+import { createPreviewPlatform } from './app/platform/createPreviewPlatform';
+
+const EMULATOR_HOST = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? '127.0.0.1';
+/** A browser test stores a custom token under this localStorage key to start signed in. */
+const CUSTOM_TOKEN_KEY = 'preview.customToken';
+
+async function createPreviewProps(): Promise<AppProps> {
+  const backend = createEmulatorBackend(EMULATOR_HOST, browserLocalPersistence);
+  const customToken = localStorage.getItem(CUSTOM_TOKEN_KEY);
+  localStorage.removeItem(CUSTOM_TOKEN_KEY);
+  if (customToken !== null) await signInWithCustomToken(backend.auth, customToken);
+  return { platform: createPreviewPlatform(), backend };
+}
+
+async function createPhoneProps(): Promise<AppProps> {
+  // The native adapters throw on import in a browser.
+  const { createNativePlatform } = await import('@/platform/native/createNativePlatform');
+  const platform = createNativePlatform();
+  return { platform, backend: createEmulatorBackend(EMULATOR_HOST, createSecurePersistence(platform.secureStorage)) };
+}
+
+const appProps = Platform.OS === 'web' ? createPreviewProps() : createPhoneProps();
+
+function DevelopmentApp(): ReactElement {
+  return <App {...use(appProps)} />;
+}
+
+registerRootComponent(DevelopmentApp);

@@ -1,0 +1,34 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, Screen } from './ui';
+
+interface ErrorBoundaryProps {
+  /** Adds a back button to the error screen. */
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** Keeps a screen that throws while rendering from taking the app down. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <ErrorScreen onBack={this.props.onBack} onRetry={() => this.setState({ hasError: false })} />;
+  }
+}
+
+function ErrorScreen({ onBack, onRetry }: { onBack?: () => void; onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={onBack ? 'back' : 'none'} onBack={onBack}>
+      <ErrorState title={t('shell.screenError.title')} message={t('shell.screenError.message')} onRetry={onRetry} />
+    </Screen>
+  );
+}

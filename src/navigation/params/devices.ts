@@ -1,0 +1,4 @@
+export type DevicesParams = {
+  Devices: { deviceId?: string } | undefined;
+  AddDevice: undefined;
+};

@@ -1,0 +1,3 @@
+export type FeesParams = {
+  Fees: undefined;
+};

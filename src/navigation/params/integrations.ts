@@ -1,0 +1,6 @@
+export type IntegrationsParams = {
+  ApiKeys: undefined;
+  NewApiKey: undefined;
+  Webhooks: undefined;
+  WebhookDetail: { endpointId: string };
+};

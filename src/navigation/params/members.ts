@@ -1,0 +1,5 @@
+export type MembersParams = {
+  Members: undefined;
+  InviteMember: undefined;
+  MemberDetail: { userId: string };
+};

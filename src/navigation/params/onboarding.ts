@@ -1,0 +1,5 @@
+export type OnboardingParams = {
+  Onboarding: { companyId?: string } | undefined;
+  CompanyReview: undefined;
+  InvitationOffer: undefined;
+};

@@ -1,0 +1,3 @@
+export type ReceivablesParams = {
+  Receivables: { date?: string } | undefined;
+};

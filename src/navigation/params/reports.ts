@@ -1,0 +1,6 @@
+export type ReportsParams = {
+  Reports: undefined;
+  DailyClosing: undefined;
+  BalanceExplanation: undefined;
+  CashForecast: undefined;
+};

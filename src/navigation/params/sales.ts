@@ -1,0 +1,7 @@
+import type { DateRange } from '@vintem/domain';
+
+export type SalesParams = {
+  SaleDetail: { saleId: string };
+};
+
+export type SalesTabParams = { deviceId?: string; range?: DateRange } | undefined;

@@ -1,0 +1,7 @@
+export type SettingsParams = {
+  Settings: undefined;
+  CompanySettings: undefined;
+  Units: undefined;
+  Companies: undefined;
+  ChangePixKey: undefined;
+};

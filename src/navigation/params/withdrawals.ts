@@ -1,0 +1,5 @@
+export type WithdrawalsParams = {
+  Withdraw: undefined;
+  WithdrawalDetail: { withdrawalId: string };
+  WithdrawalHistory: undefined;
+};

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
+import { emailSchema } from '@vintem/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormTextField, Screen, Text } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useOperation } from '@/hooks/useOperation';
+import type { AppRoute } from '@/navigation/types';
+
+import { AuthHeading } from './components/AuthHeading';
+import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
+import { SubmitButton } from './components/SubmitButton';
+
+const forgotPasswordSchema = z.object({ email: emailSchema });
+
+export function ForgotPasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { params } = useRoute<AppRoute<'ForgotPassword'>>();
+  const language = useLanguage();
+  const form = useForm({ resolver: zodResolver(forgotPasswordSchema), defaultValues: { email: params?.email ?? '' } });
+
+  const sendCode = useOperation('sendPasswordResetCode', {
+    onSuccess: (_, { email }) => navigation.navigate('ResetPassword', { email }),
+  });
+  const submit = form.handleSubmit(({ email }) => {
+    if (!sendCode.isPending) sendCode.mutate({ email, language });
+  });
+
+  return (
+    <Screen
+      background="surface"
+      footer={
+        <SubmitButton
+          label={t('auth.forgotPassword.submit')}
+          onPress={submit}
+          isLoading={sendCode.isPending}
+          error={sendCode.error}
+        />
+      }
+    >
+      <AuthHeading icon="key-outline" title={t('auth.forgotPassword.title')}>
+        <Text tone="secondary">{t('auth.forgotPassword.subtitle')}</Text>
+      </AuthHeading>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('auth.email')}
+        {...EMAIL_FIELD_PROPS}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={() => submit()}
+      />
+    </Screen>
+  );
+}

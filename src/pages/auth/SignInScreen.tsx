@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { emailSchema } from '@vintem/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Button, FormTextField, Logo, Screen, Text, TextLink } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppServices } from '@/hooks/useAppServices';
+import { ignoreRecentCodeError } from '@/lib/emailCodeErrors';
+import { signInWithPassword, type Credentials } from '@/services/auth';
+
+import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
+import { SubmitButton } from './components/SubmitButton';
+import { useSendSignInCode } from './hooks/useSendSignInCode';
+
+const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'required') });
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const services = useAppServices();
+  const sendSignInCode = useSendSignInCode();
+  const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: '', password: '' } });
+
+  const signIn = useMutation({
+    async mutationFn(credentials: Credentials) {
+      await signInWithPassword(services, credentials);
+      await sendSignInCode().catch(ignoreRecentCodeError);
+    },
+    onSuccess: (_, { email }) => navigation.navigate('EmailCode', { email }),
+  });
+  const submit = form.handleSubmit((credentials) => {
+    if (!signIn.isPending) signIn.mutate(credentials);
+  });
+
+  return (
+    <Screen
+      header="none"
+      background="surface"
+      footer={
+        <>
+          <SubmitButton
+            label={t('auth.signIn.submit')}
+            onPress={submit}
+            isLoading={signIn.isPending}
+            error={signIn.error}
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.signIn.register')}
+            onPress={() => navigation.navigate('Register')}
+            isDisabled={signIn.isPending}
+          />
+        </>
+      }
+    >
+      <View className="pb-3 pt-8">
+        <Logo size={64} />
+        <Text role="heading" variant="display" className="pt-5">
+          {t('common.appName')}
+        </Text>
+        <Text variant="heading" weight="regular" tone="secondary" className="pt-1">
+          {t('auth.tagline')}
+        </Text>
+      </View>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('auth.email')}
+        {...EMAIL_FIELD_PROPS}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        icon="lock-closed-outline"
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+      />
+      <TextLink
+        className="self-end"
+        label={t('auth.signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import type { Platform } from '@/platform/types';
+import { createDatabase, type Database } from '@/services/live/database';
+import { createLiveStore, type LiveStore } from '@/services/live/liveStore';
+import { createStoredCopies, type StoredCopies } from '@/services/live/storedCopies';
+
+import type { Backend } from './backend';
+import { createConnection, type Connection } from './connection';
+import { createSessionManager, type SessionManager } from './session';
+
+/** The state of one running app. None of it is module state. */
+export interface AppServices {
+  backend: Backend;
+  connection: Connection;
+  database: Database;
+  liveStore: LiveStore;
+  queryClient: QueryClient;
+  session: SessionManager;
+  storedCopies: StoredCopies;
+  /** Call after `storedCopies.load()`. Returns the stop function. */
+  start(): () => void;
+}
+
+export function createAppServices(backend: Backend, platform: Platform): AppServices {
+  // `networkMode: 'always'` keeps TanStack Query from queuing a request; `gcTime: 0` drops passwords and codes.
+  const requestOptions = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { ...requestOptions, refetchOnWindowFocus: false }, mutations: requestOptions },
+  });
+  const connection = createConnection(backend.firestore, platform.network);
+  const database = createDatabase(backend.firestore, connection);
+  const storedCopies = createStoredCopies(platform.cipher);
+  const liveStore = createLiveStore(backend.firestore, storedCopies);
+  const session = createSessionManager({
+    backend,
+    connection,
+    liveStore,
+    storedCopies,
+    onSessionEnd() {
+      queryClient.clear();
+      void platform.files.clearExportDirectory();
+    },
+  });
+
+  function saveNow(): void {
+    liveStore.saveAll();
+    void storedCopies.flush();
+  }
+
+  function start(): () => void {
+    const stopConnection = connection.start();
+    const stopSession = session.start();
+    const appStateSubscription = AppState.addEventListener('change', (status) =>
+      status === 'active' ? connection.reconnect() : saveNow(),
+    );
+
+    return () => {
+      appStateSubscription.remove();
+      stopSession();
+      stopConnection();
+      saveNow();
+      liveStore.closeAll();
+      queryClient.clear();
+    };
+  }
+
+  return { backend, connection, database, liveStore, queryClient, session, storedCopies, start };
+}

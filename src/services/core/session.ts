@@ -1,0 +1,75 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { LiveStore } from '@/services/live/liveStore';
+import type { StoredCopies } from '@/services/live/storedCopies';
+
+import type { Backend } from './backend';
+import type { Connection } from './connection';
+
+export type SessionState =
+  | { status: 'starting' }
+  | { status: 'signedOut' }
+  /** `isRestored`: this phone already showed the session before the current launch. */
+  | { status: 'signedIn'; userId: string; isRestored: boolean };
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  /** Call after the stored copies have loaded. Returns the stop function. */
+  start(): () => void;
+  signIn(customToken: string): Promise<void>;
+  /** Runs an operation that revokes the current token and returns its replacement, without signing out in between. */
+  renew(requestSession: () => Promise<{ customToken: string }>): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+interface SessionDependencies {
+  backend: Backend;
+  connection: Connection;
+  liveStore: LiveStore;
+  storedCopies: StoredCopies;
+  onSessionEnd(): void;
+}
+
+export function createSessionManager(dependencies: SessionDependencies): SessionManager {
+  const { backend, connection, liveStore, storedCopies, onSessionEnd } = dependencies;
+  const store = createStore<SessionState>(() => ({ status: 'starting' }));
+
+  function handleUserChange(userId: string | null): void {
+    const state = store.getState();
+    if (state.status === 'signedIn') {
+      if (state.userId === userId) return;
+      liveStore.closeAll();
+      storedCopies.erase();
+      connection.reportSyncStatus('idle', null);
+      onSessionEnd();
+    }
+    if (userId !== null) storedCopies.setUserId(userId);
+    store.setState(userId === null ? { status: 'signedOut' } : { status: 'signedIn', userId, isRestored: false }, true);
+  }
+
+  async function signIn(customToken: string): Promise<void> {
+    await connection.sendRequest(() => signInWithCustomToken(backend.auth, customToken));
+    await signOut(backend.passwordAuth);
+  }
+
+  return {
+    store,
+    start() {
+      // Auth reports its persisted user only after a network request, which can take a minute to fail.
+      const userId = storedCopies.getUserId();
+      if (userId !== null) store.setState({ status: 'signedIn', userId, isRestored: true }, true);
+      return onAuthStateChanged(backend.auth, (user) => handleUserChange(user?.uid ?? null));
+    },
+    signIn,
+    async renew(requestSession) {
+      liveStore.pause();
+      try {
+        await signIn((await requestSession()).customToken);
+      } finally {
+        liveStore.resume();
+      }
+    },
+    signOut: () => signOut(backend.auth),
+  };
+}
