@@ -9,7 +9,10 @@ const DEVELOPMENT_IMPORTS = {
   regex: '(^|/)(dev|test)/',
   message: 'Production code imports nothing from dev/ or test/.',
 };
-const SERVER_IMPORTS = { regex: '(^|/)functions/src|^firebase-', message: 'The app calls the server; it never imports it.' };
+const SERVER_IMPORTS = {
+  regex: '(^|/)functions/src|^firebase-',
+  message: 'The app calls the server; it never imports it.',
+};
 const APP_IMPORTS = { regex: '^(@/|react|expo|firebase/)', message: 'The server and domain/ import no app code.' };
 const FIREBASE_IMPORTS = { regex: '^firebase(/|$)', message: 'Only src/services imports firebase.' };
 const PAGE_IMPORTS = { regex: '^@/pages/', message: 'Only src/navigation and App import a page.' };
@@ -44,6 +47,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  // Playwright reads a fixture's dependencies from its destructured parameter, which can be empty.
+  { files: ['test/browser/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   restrictImports(['domain/src/**'], [APP_IMPORTS, SERVER_IMPORTS, IO_IMPORTS]),
   restrictImports(['functions/src/**'], [APP_IMPORTS]),
   restrictImports(['src/**'], [SERVER_IMPORTS, FIREBASE_IMPORTS, PAGE_IMPORTS, PARENT_IMPORTS]),

@@ -15,6 +15,7 @@ export default defineConfig({
       { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], ...emulatorTestOptions } },
       { extends: true, test: { name: 'rules', include: ['test/rules/**/*.test.ts'], ...emulatorTestOptions } },
       { extends: true, test: { name: 'faults', include: ['test/faults/**/*.test.ts'], ...emulatorTestOptions } },
+      { extends: true, test: { name: 'indexes', include: ['test/indexes/**/*.test.ts'] } },
     ],
   },
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach } from 'vitest';
-import { getLocalUrl } from '../../dev/stack/settings';
+import { clearFirestore } from './clearFirestore';
 import { saveIndexUsage } from './indexUsage';
 import { startLocalServer, type LocalServer } from './LocalServer';
 
@@ -20,9 +20,7 @@ export async function setUpTestServer(parameters?: Record<string, string>): Prom
   afterAll(async () => {
     await saveIndexUsage(projectId);
     await server.stop();
-    await fetch(`${getLocalUrl('firestore')}/emulator/v1/projects/${projectId}/databases/(default)/documents`, {
-      method: 'DELETE',
-    });
+    await clearFirestore(projectId);
   });
   return server;
 }

@@ -1,0 +1,82 @@
+import { createLogger } from '../../functions/src/core/logger';
+import { createSmtpMailer } from '../../functions/src/core/mailer';
+import { getCompanies } from '../../functions/src/core/references';
+import { startSharedServer } from '../../test/support/startSharedServer';
+import { startConsole } from '../console/startConsole';
+import { LOGINS } from '../seed/logins';
+import { seedBakery } from '../seed/seedBakery';
+import { EXPO_ENVIRONMENT, startService } from './childProcess';
+import { exposeOnLan } from './exposeOnLan';
+import type { OnStop } from './runScript';
+import { FUNCTIONS_URL, getLocalUrl, LOOPBACK, PORTS } from './settings';
+import { startBackend } from './startBackend';
+import { startScheduler } from './startScheduler';
+import { startWebhookReceiver } from './startWebhookReceiver';
+import { watchFunctions } from './watchFunctions';
+
+const DATA_DIRECTORY = '.dev-data/emulators';
+
+export async function startDevelopmentStack({ isOnLan }: { isOnLan: boolean }, onStop: OnStop): Promise<void> {
+  console.log('Starting the emulators...');
+  await startBackend({ dataDirectory: DATA_DIRECTORY, onEmail: printEmail }, onStop);
+  await watchFunctions(onStop);
+  onStop(() => console.log('\nStopping, and saving the data...'));
+  onStop((await startWebhookReceiver((event) => console.log(`Webhook received: ${JSON.stringify(event)}`))).close);
+
+  const host = isOnLan ? exposeOnLan(onStop) : LOOPBACK;
+  const expoStart = startService(
+    {
+      name: 'expo',
+      command: [
+        'node_modules/.bin/expo',
+        'start',
+        'dev',
+        '--dev-client',
+        '--port',
+        String(PORTS.metro),
+        isOnLan ? '--lan' : '--localhost',
+      ],
+      // With CI set, Metro does not watch files.
+      environment: { ...EXPO_ENVIRONMENT, CI: undefined, EXPO_PUBLIC_EMULATOR_HOST: host },
+      readyPattern: /Waiting on/,
+      echoPattern: /Bundled|Bundling failed|Unable to resolve|ERROR/,
+    },
+    onStop,
+  );
+
+  const server = await startSharedServer();
+  onStop(server.stop);
+  if ((await getCompanies(server.context).limit(1).get()).empty) {
+    console.log('First run: seeding 60 days of a bakery, which takes about a minute...');
+    await seedBakery(server);
+  }
+
+  const context = { ...server.context, mailer: createSmtpMailer(server.context.config), logger: createLogger('dev') };
+  startScheduler({ ...context, logger: { ...context.logger, info: () => {} } }, server.provider, onStop);
+  await startConsole(context, server.provider, onStop);
+  await expoStart;
+  printAddresses(host);
+}
+
+function printEmail(email: { to: { address: string }[]; subject: string; text?: string }): void {
+  const code = email.text?.match(/\b\d{6}\b/)?.[0];
+  console.log(`E-mail to ${email.to[0]?.address}: ${code ? `code ${code}` : email.subject}`);
+}
+
+function printAddresses(host: string): void {
+  const logins = Object.entries(LOGINS).map(
+    ([role, login]) => `  ${role.padEnd(10)}${login.email.padEnd(24)}${login.password}`,
+  );
+  console.log(`
+Vintém is running. Ctrl+C stops it.
+
+  App (preview, or a development build)  http://${host}:${PORTS.metro}
+  Dev console                            ${getLocalUrl('console')}
+  Inbox                                  ${getLocalUrl('inbox')}
+  API                                    ${FUNCTIONS_URL}/api/v1
+
+Test logins (their e-mail codes appear here):
+
+${logins.join('\n')}
+`);
+}

@@ -1,0 +1,12 @@
+import { Hono } from 'hono';
+import { listenOnLoopback, type LocalListener } from './listenOnLoopback';
+import { PORTS } from './settings';
+
+/** Stands in for an integrator's endpoint. */
+export function startWebhookReceiver(onEvent: (event: { type: string }) => void): Promise<LocalListener> {
+  const receiver = new Hono().post('*', async (http) => {
+    onEvent(await http.req.json());
+    return http.body(null, 204);
+  });
+  return listenOnLoopback(receiver, PORTS.webhookReceiver);
+}
