@@ -31,7 +31,7 @@ test('ignores privacy mode with isAlwaysVisible', async () => {
 
 test('shrinks further when the amount grows within the same width', async () => {
   await renderComponent(<Amount cents={10_000_000} size="hero" />);
-  await fireEvent(screen.getByText('R$ 100.000,00'), 'layout', { nativeEvent: { layout: { width: 200 } } });
+  await fireEvent(screen.root!, 'layout', { nativeEvent: { layout: { width: 200 } } });
   const initialFontSize = getFontSize('R$ 100.000,00');
 
   await screen.rerender(<Amount cents={100_000_000} size="hero" />);

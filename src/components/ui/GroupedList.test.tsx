@@ -20,6 +20,10 @@ const buildList = (items: Item[]) => (
   />
 );
 
+// FlashList updates its state in an animation frame, which would otherwise run outside act.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('shows one header for each group', async () => {
   await renderComponent(buildList(buildItems(['a1', 'a2', 'b1'])));
 
