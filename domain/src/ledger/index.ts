@@ -1,3 +1,4 @@
 export * from './documents';
 export * from './operations';
 export * from './summaries';
+export * from './summaryTotals';
