@@ -1,1 +1,27 @@
-export const receipts = {};
+export const receipts = {
+  issue: 'Comprovante',
+  chooseFormat: 'Como você quer enviar?',
+  formats: { pdf: 'Enviar em PDF', text: 'Enviar como texto' },
+  fileName: 'comprovante',
+  company: 'Empresa',
+  legalName: 'Razão social',
+  taxId: 'CPF/CNPJ',
+  disclaimer: 'Emitido pelo Vintém. Não é documento fiscal.',
+  sale: {
+    title: 'Comprovante de venda',
+    refundTitle: 'Comprovante de estorno',
+    soldAt: 'Data da venda',
+    method: 'Forma de pagamento',
+    installments: 'Parcelas',
+    installmentCount_one: 'À vista',
+    installmentCount_other: '{{count}}x',
+    card: 'Cartão',
+    cardValue: '{{brand}} final {{last4}}',
+    description: 'Descrição',
+    payer: 'Pagador',
+    nsu: 'NSU',
+    authorizationCode: 'Autorização',
+    endToEndId: 'ID do Pix',
+    id: 'ID da venda',
+  },
+};
