@@ -56,7 +56,7 @@ export interface SaleRefund extends Payout {
   saleId: string;
 }
 
-/** Deleted when its payment is reserved. */
+/** Deleted when its payment is reserved, and restored if that payment fails. */
 export interface SavedBill {
   id: string;
   companyId: string;
@@ -65,5 +65,7 @@ export interface SavedBill {
   payee: string;
   amountCents: number | null;
   dueDate: string | null;
+  /** The day of its next "bill due" alert; null when none remains. */
+  nextAlertDate: string | null;
   createdAt: string;
 }

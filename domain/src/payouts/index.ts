@@ -2,3 +2,5 @@ export * from './documents';
 export * from './errors';
 export * from './operations';
 export * from './balance';
+export * from './bills';
+export * from './status';
