@@ -50,12 +50,20 @@ export interface Invitation {
   email: string;
   role: Role;
   unitIds: string[];
+  /** An invitation to the owner role is valid only while this user is an owner. */
+  senderId: string;
   createdAt: string;
   expiresAt: string;
 }
 
 export const deviceStatuses = ['active', 'blocked', 'offline'] as const;
 export type DeviceStatus = (typeof deviceStatuses)[number];
+
+export interface DeviceOutage {
+  /** When the device was marked offline. */
+  detectedAt: string;
+  isAlertPending: boolean;
+}
 
 export interface Device {
   id: string;
@@ -66,5 +74,7 @@ export interface Device {
   status: DeviceStatus;
   /** Null until the first heartbeat or sale. */
   lastSeenAt: string | null;
+  /** Set while the device is silent, also when `blocked` outranks `offline`. */
+  outage: DeviceOutage | null;
   createdAt: string;
 }

@@ -12,6 +12,7 @@ export const companyErrorCodes = [
   'tooManyUnits',
   'alreadyMember',
   'invitationExpired',
+  'invitationLimitReached',
   'lastOwner',
   'invalidSerial',
   'serialInUse',

@@ -6,6 +6,8 @@ import { clientAuditActions } from './audit';
 
 /** Firestore allows 30 disjunctions in a query, and a member's queries name each of their units. */
 export const MAX_UNITS_PER_MEMBER = 30;
+export const MAX_UNITS_PER_COMPANY = 100;
+export const INVITATION_LIFETIME_DAYS = 7;
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 export const documentContentTypes = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
 

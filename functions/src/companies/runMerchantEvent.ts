@@ -1,0 +1,48 @@
+import type { Company } from '@vintem/domain';
+import { runAtomically, type AtomicWrite } from '../core/atomicWrite';
+import type { ServerContext } from '../core/context';
+import { getCompanies, readAll } from '../core/references';
+import { RetryableEventError, type EventDecision } from '../provider/events';
+import { getMerchantStateReference, type MerchantState } from './merchantState';
+
+export interface MerchantContext extends ServerContext {
+  company: Company;
+  state: MerchantState;
+}
+
+export interface MerchantChanges {
+  company?: Partial<Company>;
+  state: Partial<MerchantState>;
+}
+
+/** Commits the changes that `applyEvent` returns, with its other writes. It returns null for an event with no effect. */
+export async function runMerchantEvent(
+  context: ServerContext,
+  companyId: string,
+  applyEvent: (
+    write: AtomicWrite,
+    context: MerchantContext,
+  ) => Promise<MerchantChanges | null> | MerchantChanges | null,
+): Promise<EventDecision> {
+  await runAtomically(context, async (write) => {
+    const [companySnapshot, stateSnapshot] = await readAll(context, [
+      getCompanies(context).doc(companyId),
+      getMerchantStateReference(context, companyId),
+    ]);
+    const company = companySnapshot.data();
+    const state = stateSnapshot.data();
+    if (company?.status === 'closed') return;
+    if (!company || !state) throw new RetryableEventError(`Company ${companyId} is not stored yet`);
+
+    const changes = await applyEvent(write, { ...context, company, state });
+    if (!changes) return;
+    write.update(companySnapshot, changes.company ?? {});
+    write.update(stateSnapshot, changes.state);
+  });
+  return 'accepted';
+}
+
+export function assertApplicationStored({ company, state }: MerchantContext): void {
+  if (!state.hasUnstoredApplication) return;
+  throw new RetryableEventError(`The resubmission of company ${company.id} is not stored yet`);
+}
