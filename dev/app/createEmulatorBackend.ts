@@ -4,11 +4,13 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createBackend, type Backend } from '@/services/core/backend';
 
-import { PORTS, PROJECT_ID } from '../stack/settings';
+import firebaseConfig from '../../firebase.json';
 
-type EmulatorPorts = Record<'auth' | 'firestore' | 'functions', number>;
+const PROJECT_ID = 'demo-vintem';
+const { emulators } = firebaseConfig;
+const PORTS = { auth: emulators.auth.port, firestore: emulators.firestore.port, functions: emulators.functions.port };
 
-export function createEmulatorBackend(host: string, persistence: Persistence, ports: EmulatorPorts = PORTS): Backend {
+export function createEmulatorBackend(host: string, persistence: Persistence, ports = PORTS): Backend {
   const backend = createBackend({ projectId: PROJECT_ID, apiKey: 'emulator' }, persistence);
 
   connectFirestoreEmulator(backend.firestore, host, ports.firestore);

@@ -4,15 +4,14 @@ import {
   type LinkingOptions,
   type NavigatorScreenParams,
   type ParamListBase,
-  type PathConfigMap,
 } from '@react-navigation/native';
 
 import type { AvailableRoutes } from './routes';
 import type { RouteDefinition } from './types';
 
-type LinkParams = ParamListBase & { Tabs: NavigatorScreenParams<ParamListBase> };
+type LinkParams = Record<string, NavigatorScreenParams<ParamListBase>>;
 
-function buildScreenConfig(routes: RouteDefinition[]): PathConfigMap<ParamListBase> {
+function buildScreenConfig(routes: RouteDefinition[]): Record<string, Pick<RouteDefinition, 'path' | 'parse'>> {
   return Object.fromEntries(
     routes.flatMap(({ name, path, parse }) => (path === undefined ? [] : [[name, { path, parse }]])),
   );
