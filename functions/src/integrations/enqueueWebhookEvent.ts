@@ -1,14 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  Company,
-  Payout,
-  PayoutKind,
-  Receivable,
-  Sale,
-  SaleFee,
-  WebhookDelivery,
-  WebhookEventType,
-} from '@vintem/domain';
+import type { Company, Payout, PayoutKind, Receivable, Sale, SaleFee, WebhookDelivery } from '@vintem/domain';
+import { toPayoutResource, toReceivableResource, toSaleResource } from '../api/resources';
+import type { WebhookEvent } from '../api/schemas/webhookEvent';
 import type { AtomicWrite } from '../core/atomicWrite';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/references';
@@ -21,16 +14,24 @@ export type WebhookSubject =
   | { kind: 'payout'; payoutKind: PayoutKind; payout: Payout }
   | { kind: 'test' };
 
-function describeSubject(subject: WebhookSubject): { type: WebhookEventType; data: object } {
+type Envelope = Pick<WebhookEvent, 'id' | 'timestamp' | 'companyId'>;
+
+function buildEvent(envelope: Envelope, subject: WebhookSubject): WebhookEvent {
+  // Firestore sets the stored `updatedAt` only on commit, so a resource in an event has the event's time instead.
+  const updatedAt = envelope.timestamp;
   switch (subject.kind) {
-    case 'sale':
-      return { type: `sale.${subject.sale.status}`, data: { id: subject.sale.id } };
+    case 'sale': {
+      const { sale, fee } = subject;
+      return { type: `sale.${sale.status}`, ...envelope, data: toSaleResource(sale, fee, updatedAt) };
+    }
     case 'settlement':
-      return { type: 'receivable.settled', data: { id: subject.receivable.id } };
-    case 'payout':
-      return { type: `payout.${subject.payout.status}`, data: { id: subject.payout.id } };
+      return { type: 'receivable.settled', ...envelope, data: toReceivableResource(subject.receivable, updatedAt) };
+    case 'payout': {
+      const { payout, payoutKind } = subject;
+      return { type: `payout.${payout.status}`, ...envelope, data: toPayoutResource(payout, payoutKind) };
+    }
     case 'test':
-      return { type: 'test', data: {} };
+      return { type: 'test', ...envelope, data: {} };
   }
 }
 
@@ -42,14 +43,14 @@ export function enqueueWebhookEvent(
   subject: WebhookSubject,
 ): void {
   for (const endpointId of company.webhookEndpointIds) {
-    const { type, data } = describeSubject(subject);
     const timestamp = context.getNow().toISOString();
+    const event = buildEvent({ id: randomUUID(), timestamp, companyId: company.id }, subject);
     const delivery: WebhookDelivery = {
-      id: randomUUID(),
+      id: event.id,
       companyId: company.id,
       endpointId,
-      eventType: type,
-      body: JSON.stringify({ type, timestamp, data }),
+      eventType: event.type,
+      body: JSON.stringify(event),
       status: 'pending',
       attemptCount: 0,
       lastAttemptAt: null,
