@@ -25,10 +25,10 @@ async function prepareWithdrawal(
   context: MemberContext,
   request: OperationRequest<'requestWithdrawal'>,
 ): Promise<PayoutPlan> {
-  const { unitId, amountCents, actionCode } = request;
+  const { idempotencyKey, unitId, amountCents, actionCode } = request;
   const { pixKey, holderName, isNewPixKey } = await checkWithdrawal(context, request);
   if (isNewPixKey) {
-    await consumeActionCode(context, { kind: 'withdrawToNewKey', pixKey, amountCents }, actionCode);
+    await consumeActionCode(context, { kind: 'withdrawToNewKey', pixKey, amountCents }, actionCode, idempotencyKey);
   }
   const pixKeyDisplay = getPixKeyDisplay(pixKey);
 
