@@ -1,1 +1,19 @@
-export const companiesErrors = {};
+export const companiesErrors = {
+  taxIdInUse: 'Este CPF ou CNPJ já está em outra empresa. Confira o número ou peça um convite ao proprietário dela.',
+  documentTooLarge: 'O arquivo passa de 10 MB. Escolha um menor ou tire uma foto do documento.',
+  unsupportedDocument: 'Não conseguimos ler este arquivo. Envie uma foto (JPEG, PNG ou HEIC) ou um PDF.',
+  companyAlreadySubmitted: 'O cadastro desta empresa já foi enviado. Acompanhe a situação na tela inicial.',
+  unitNameInUse: 'Já existe uma unidade com este nome, ativa ou arquivada. Escolha outro.',
+  unitLimitReached: 'A empresa chegou ao limite de 100 unidades. Reative e renomeie uma unidade arquivada.',
+  unitArchived: 'Esta unidade está arquivada. Escolha outra ou peça ao proprietário para reativá-la.',
+  unitHasDevices: 'Esta unidade ainda tem maquininhas em uso. Mova-as para outra unidade ou bloqueie-as antes.',
+  lastUnit: 'A empresa precisa de pelo menos uma unidade ativa. Adicione outra antes de arquivar esta.',
+  unitsRequired: 'Escolha pelo menos uma unidade.',
+  tooManyUnits: 'Escolha no máximo 30 unidades.',
+  alreadyMember: 'Esta pessoa já está na equipe. Para mudar o acesso dela, toque no nome na lista.',
+  invitationExpired: 'Este convite não vale mais. Peça um novo ao proprietário da empresa.',
+  invitationLimitReached: 'Você atingiu o limite de envios de convite por hoje. Tente de novo amanhã.',
+  lastOwner: 'A empresa precisa de pelo menos um proprietário. Torne outra pessoa proprietária antes.',
+  invalidSerial: 'Confira o número de série na etiqueta da maquininha: de 4 a 40 letras, números ou hífens.',
+  serialInUse: 'Esta maquininha já está cadastrada na empresa. Confira o número de série.',
+};
