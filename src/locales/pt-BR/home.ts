@@ -1,1 +1,58 @@
-export const home = {};
+export const home = {
+  header: {
+    picker: '{{company}}, {{unit}}. Trocar de unidade ou empresa',
+    switchCompany: 'Trocar de empresa',
+    hideAmounts: 'Ocultar valores',
+    showAmounts: 'Mostrar valores',
+    alerts: 'Alertas',
+  },
+  today: {
+    title: 'Vendas de hoje',
+    storedTitle: 'Vendas de {{date}}',
+    live: 'Ao vivo',
+    saleCount: 'Vendas',
+    averageTicket: 'Ticket médio',
+    lastSale: 'Última',
+    chart: 'Vendas por hora. O pico foi às {{hour}}h, com {{amount}}.',
+  },
+  balance: {
+    title: 'Disponível',
+    withdrawable: 'para sacar agora',
+    capped: '{{amount}} para sacar',
+    blocked: 'saques bloqueados',
+    negative: 'saldo negativo',
+    negativeTitle: 'Saldo negativo',
+    negativeUnitsTitle: 'Saldo negativo em {{units}}',
+    negativeMessage:
+      'Um estorno ou uma contestação retirou dinheiro já repassado. Os próximos repasses cobrem os {{amount}} que faltam, e até lá você saca menos.',
+  },
+  nextReceivable: {
+    title: 'Próximo repasse',
+    none: 'nada agendado',
+    overdue: 'em processamento',
+  },
+  unavailable: 'não carregou',
+  shortcuts: {
+    withdraw: 'Sacar',
+    payBill: 'Pagar conta',
+    receivables: 'A receber',
+    reports: 'Relatórios',
+    dailyClosing: 'Fechar o dia',
+  },
+  latestSales: { title: 'Últimas vendas', noneOnDevice: 'Nenhuma venda nesta maquininha' },
+  firstSteps: {
+    title: 'Primeiros passos',
+    progress: '{{current}} de {{total}}',
+    done: 'Feito',
+    dismiss: 'Ocultar primeiros passos',
+    application: {
+      title: 'Enviar o cadastro',
+      pending: 'Em análise',
+      active: 'Aprovado',
+      rejected: 'Corrija e envie de novo',
+    },
+    deviceAdded: { title: 'Adicionar uma maquininha', hint: 'Pelo número de série' },
+    memberInvited: { title: 'Convidar a equipe', hint: 'Cada pessoa com o seu acesso' },
+    chargeCreated: { title: 'Fazer a primeira cobrança', hint: 'Por Pix ou boleto' },
+  },
+};

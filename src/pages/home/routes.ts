@@ -1,3 +1,7 @@
 import type { RouteDefinition } from '@/navigation/types';
 
-export const homeRoutes: RouteDefinition[] = [];
+import { HomeScreen } from './HomeScreen';
+
+export const homeRoutes: RouteDefinition[] = [
+  { name: 'Home', component: HomeScreen, access: 'viewSales', path: 'home' },
+];

@@ -1,0 +1,103 @@
+import { countCalendarDays } from '@vintem/domain';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, useFormatAmount, useIsLargeText } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCompany } from '@/hooks/useCompany';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
+import { getBalancesQuery } from '@/services/balances';
+
+import { buildBalanceOverview, type BalanceOverview } from '../balanceOverview';
+import { useNextSettlement } from '../hooks/useNextSettlement';
+import { AmountTile } from './AmountTile';
+
+export function BalanceSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formatAmount = useFormatAmount();
+  const isLargeText = useIsLargeText();
+  const { company, memberScope, selectedUnit } = useCompany();
+  const balancesQuery = useLiveQuery(getBalancesQuery(memberScope));
+  const overview = balancesQuery.data && buildBalanceOverview(balancesQuery.data, selectedUnit?.id ?? null);
+
+  function getCaption({ availableCents, spendableCents }: BalanceOverview): string {
+    if (availableCents < 0) return t('home.balance.negative');
+    if (company.status !== 'active') return t('home.balance.blocked');
+    if (spendableCents < availableCents) return t('home.balance.capped', { amount: formatAmount(spendableCents) });
+    return t('home.balance.withdrawable');
+  }
+
+  return (
+    <>
+      <View className={clsx('gap-2.5', !isLargeText && 'flex-row')}>
+        <AmountTile
+          title={t('home.balance.title')}
+          content={
+            overview && {
+              cents: overview.availableCents,
+              tone: overview.availableCents < 0 ? 'negative' : 'default',
+              caption: getCaption(overview),
+            }
+          }
+          hasError={balancesQuery.error !== null}
+          onPress={() => navigation.navigate('BalanceExplanation')}
+        />
+        <NextSettlementTile />
+      </View>
+      {overview && overview.deficitCents > 0 ? <NegativeBalanceBanner overview={overview} /> : null}
+    </>
+  );
+}
+
+function NextSettlementTile(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatRelativeDay, formatShortDate, formatShortWeekday } = useDateFormat();
+  const today = useToday();
+  const { data: settlement, error } = useNextSettlement();
+  const dueDate = settlement?.dueDate ?? null;
+
+  function getCaption(): string {
+    if (dueDate === null) return t('home.nextReceivable.none');
+    const dayCount = countCalendarDays(today, dueDate);
+    if (dayCount < 0) return t('home.nextReceivable.overdue');
+    return `${dayCount <= 1 ? formatRelativeDay(dueDate) : formatShortWeekday(dueDate)}, ${formatShortDate(dueDate)}`;
+  }
+
+  return (
+    <AmountTile
+      title={t('home.nextReceivable.title')}
+      content={
+        settlement && { cents: settlement.netCents, tone: dueDate ? 'positive' : 'default', caption: getCaption() }
+      }
+      hasError={error !== null}
+      onPress={() => navigation.navigate('Receivables', dueDate === null ? undefined : { date: dueDate })}
+    />
+  );
+}
+
+function NegativeBalanceBanner({ overview }: { overview: BalanceOverview }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const formatAmount = useFormatAmount();
+  const { units } = useCompany();
+  const unitNames = units.filter((unit) => overview.negativeUnitIds.includes(unit.id)).map((unit) => unit.name);
+
+  return (
+    <Banner
+      tone="negative"
+      title={
+        units.length > 1
+          ? t('home.balance.negativeUnitsTitle', { units: unitNames.join(', ') })
+          : t('home.balance.negativeTitle')
+      }
+      message={t('home.balance.negativeMessage', { amount: formatAmount(overview.deficitCents) })}
+      onPress={() => navigation.navigate('BalanceExplanation')}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { Sale } from '@vintem/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoSalesState } from '@/components/NoSalesState';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { SaleRow } from '@/components/SaleRow';
+import { EmptyState, ListSkeleton, RowGroup, SectionHeader } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useNow';
+import { useOperatorDevice } from '@/hooks/useOperatorDevice';
+import type { LiveResult } from '@/lib/queryResult';
+
+export function LatestSales({ query }: { query: LiveResult<Sale[]> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+
+  return (
+    <>
+      <SectionHeader
+        title={t('home.latestSales.title')}
+        action={{
+          label: t('common.actions.seeAll'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Sales', params: {} }),
+        }}
+      />
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />} empty={<LatestSalesEmptyState />}>
+        {(sales) => (
+          <RowGroup>
+            {sales.map((sale) => (
+              <SaleRow key={sale.id} sale={sale} hasDate={sale.saoPauloDate !== today} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
+
+function LatestSalesEmptyState(): ReactElement {
+  const { t } = useTranslation();
+  const { deviceId, selectDevice } = useOperatorDevice();
+
+  if (deviceId === null) return <NoSalesState />;
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      title={t('home.latestSales.noneOnDevice')}
+      action={{ label: t('common.actions.clearFilters'), onPress: () => selectDevice(null) }}
+    />
+  );
+}
