@@ -34,17 +34,19 @@ export const sendActionCode: Handler<'sendActionCode'> = async (context, { actio
 
 /**
  * Uses up the code that `sendActionCode` sent for this user, company and action. Call it after the action's other
- * checks and outside `runAtomically`, whose retry would find the code used.
+ * checks and outside `runAtomically`, whose retry would find the code used. Copies of one request share the
+ * code through their `idempotencyKey`.
  */
 export async function consumeActionCode(
   context: MemberContext,
   action: ProtectedAction,
   code: string | null | undefined,
+  idempotencyKey?: string,
 ): Promise<void> {
   if (!code) {
     throw new DomainError('actionCodeRequired', { message: `${action.kind} requires actionCode`, param: 'actionCode' });
   }
-  await consumeCode(context, getActionScope(context, action), code, 'actionCode');
+  await consumeCode(context, getActionScope(context, action), code, { param: 'actionCode', idempotencyKey });
 }
 
 function getActionScope({ user, company }: MemberContext, action: ProtectedAction): CodeScope {

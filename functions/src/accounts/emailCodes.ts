@@ -31,6 +31,8 @@ export interface CodeScope {
 interface EmailCode {
   /** Null once the code is used. */
   codeHash: string | null;
+  /** Hash of the used code and the idempotency key that used it, if one did. */
+  replayHash: string | null;
   bindingHash: string;
   attemptCount: number;
   /** The send instants of the last hour; the last one is the current code's. */
@@ -94,27 +96,35 @@ async function writeCode(
     });
   }
 
-  const emailCode = { codeHash, bindingHash, attemptCount: 0, sentAtMs: [...recentSentAtMs, nowMs] };
+  const emailCode = { codeHash, replayHash: null, bindingHash, attemptCount: 0, sentAtMs: [...recentSentAtMs, nowMs] };
   write.save(snapshot, withRetention(context, 'emailCodes', emailCode));
 }
 
-/** Uses up the scope's code, or throws a DomainError whose `param` is the request field that held `code`. */
+/**
+ * Uses up the scope's code, or throws a DomainError whose `param` is the request field that held `code`.
+ * A code used with an `idempotencyKey` stays valid for that key alone, until it expires.
+ */
 export async function consumeCode(
   context: ServerContext,
   scope: CodeScope,
   code: string,
-  param = 'code',
+  { param = 'code', idempotencyKey }: { param?: string; idempotencyKey?: string } = {},
 ): Promise<void> {
+  const codeHash = computeCodeHash(context, scope, code);
+  const replayHash = idempotencyKey ? computeKeyedHash(context.config, codeHash, idempotencyKey) : null;
+
   // The result is returned, not thrown, so that a wrong attempt commits before the caller learns of it.
   const errorCode = await runAtomically(context, async (write): Promise<ErrorCode | null> => {
     const snapshot = await getCodeReference(context, scope).get();
     const emailCode = snapshot.data();
     if (!emailCode) return 'invalidCode';
-    if (emailCode.codeHash === null || getCodeAgeMs(context, emailCode) >= CODE_LIFETIME_MS) return 'codeExpired';
+    if (getCodeAgeMs(context, emailCode) >= CODE_LIFETIME_MS) return 'codeExpired';
+    if (replayHash !== null && emailCode.replayHash === replayHash) return null;
+    if (emailCode.codeHash === null) return 'codeExpired';
     if (emailCode.attemptCount >= MAX_ATTEMPTS_PER_CODE) return 'codeAttemptsExceeded';
 
-    if (emailCode.codeHash === computeCodeHash(context, scope, code)) {
-      write.update(snapshot, { codeHash: null });
+    if (emailCode.codeHash === codeHash) {
+      write.update(snapshot, { codeHash: null, replayHash });
       return null;
     }
     const attemptCount = emailCode.attemptCount + 1;

@@ -1,5 +1,30 @@
 import type { Handlers } from '../callables/handler';
+import type { Job } from '../core/job';
+import { finishAccountDeletions } from './accountDeletions';
 import { sendActionCode } from './actionCodes';
+import { changePassword } from './changePassword';
+import { closeCompany } from './closeCompany';
+import { deleteAccount } from './deleteAccount';
+import { exportPersonalData } from './exportPersonalData';
+import { resetPassword, sendPasswordResetCode } from './passwordReset';
+import { signOutEverywhere } from './sessions';
 import { sendSignInCode, verifySignInCode } from './signIn';
+import { listSolelyOwnedCompanies } from './soleOwnership';
 
-export const accountHandlers = { sendSignInCode, verifySignInCode, sendActionCode } satisfies Partial<Handlers>;
+export const accountHandlers = {
+  sendSignInCode,
+  verifySignInCode,
+  sendPasswordResetCode,
+  resetPassword,
+  sendActionCode,
+  changePassword,
+  signOutEverywhere,
+  exportPersonalData,
+  listSolelyOwnedCompanies,
+  closeCompany,
+  deleteAccount,
+} satisfies Partial<Handlers>;
+
+export const accountJobs = {
+  finishAccountDeletions: { schedule: '*/15 * * * *', run: finishAccountDeletions },
+} satisfies Record<string, Job>;

@@ -4,6 +4,7 @@ import { runAtomically } from '../core/atomicWrite';
 import type { ServerContext } from '../core/context';
 import { deriveId } from '../core/ids';
 import { getPrivateCollection, getUsers, readAll } from '../core/references';
+import { getAccountDeletions } from './accountDeletions';
 
 /**
  * A unique index on `users.email`. Firebase Authentication cannot serve as one: a password-only client can change its
@@ -29,10 +30,12 @@ export function recordVerifiedUser(
 ): Promise<User> {
   const { uid, email, language } = account;
   return runAtomically(context, async (write) => {
-    const [userSnapshot, emailSnapshot] = await readAll(context, [
+    const [userSnapshot, emailSnapshot, deletionSnapshot] = await readAll(context, [
       getUsers(context).doc(uid),
       getVerifiedEmailReference(context, email),
+      getAccountDeletions(context).doc(uid),
     ]);
+    if (deletionSnapshot.exists) throw new DomainError('unauthenticated', { message: `User ${uid} is being deleted` });
     const existingUser = userSnapshot.data();
     if (existingUser?.email === email) return existingUser;
     if (existingUser) {
