@@ -84,8 +84,11 @@ export function createApi(createContext: () => ServerContext): OpenAPIHono<ApiEn
 
   const limitBody = bodyLimit({
     maxSize: MAX_BODY_BYTES,
-    onError: (http) =>
-      sendError(http, { code: 'payloadTooLarge', message: `The body exceeds ${MAX_BODY_BYTES} bytes` }),
+    onError: (http) => {
+      // The rest of the body stays unread, so the connection cannot carry another request.
+      http.header('Connection', 'close');
+      return sendError(http, { code: 'payloadTooLarge', message: `The body exceeds ${MAX_BODY_BYTES} bytes` });
+    },
   });
   api.use('/v1/*', limitBody, authenticate, limitRate);
   api.route('/', routes);

@@ -50,7 +50,7 @@ export function toChargeResource(sale: Sale, charge: Charge, updatedAt: string):
     object: 'charge',
     status: sale.status,
     statusReason: sale.statusReason,
-    method: sale.method,
+    method: sale.method === 'slip' ? 'slip' : 'pix',
     amountCents: sale.grossCents,
     code: charge.code,
     expiresAt: charge.expiresAt,

@@ -17,7 +17,7 @@ export const listQuerySchema = z.strictObject({
     .min(1)
     .max(MAX_PAGE_SIZE)
     .default(DEFAULT_PAGE_SIZE)
-    .meta({ type: 'integer', minimum: 1, maximum: MAX_PAGE_SIZE }),
+    .meta({ type: 'integer', minimum: 1, maximum: MAX_PAGE_SIZE, default: DEFAULT_PAGE_SIZE }),
   cursor: z.string().optional().describe('The nextCursor of the previous page. Keep the other filters the same.'),
   updatedAfter: z.iso
     .datetime({ offset: true, error: 'must be a URL-encoded ISO 8601 instant, such as 2027-01-10T12:00:00Z' })

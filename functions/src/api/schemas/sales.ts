@@ -40,7 +40,7 @@ export const chargeSchema = z
   .object({
     id: z.uuid().describe('Also the ID of its sale.'),
     object: z.literal('charge'),
-    method: z.enum(paymentMethods).describe('`pix` or `slip`.'),
+    method: z.enum(['pix', 'slip']),
     amountCents: centsSchema.describe('Once approved, the amount actually paid.'),
     code: z.string().nullable().describe('The PIX BR Code or the 47-digit slip line; null until it is issued.'),
     expiresAt: instantSchema,
