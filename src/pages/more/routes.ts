@@ -1,3 +1,6 @@
 import type { RouteDefinition } from '@/navigation/types';
+import { MoreScreen } from './MoreScreen';
 
-export const moreRoutes: RouteDefinition[] = [];
+export const moreRoutes: RouteDefinition[] = [
+  { name: 'More', component: MoreScreen, access: 'viewSales', path: 'more' },
+];
