@@ -1,0 +1,37 @@
+import { formatCents, formatRateBp, type Receivable, type SaleFee } from '@vintem/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Amount, DetailCard, DetailRow, ProgressBar } from '@/components/ui';
+
+interface FeeBreakdownProps {
+  grossCents: number;
+  fee: SaleFee;
+  receivables: Receivable[];
+}
+
+export function FeeBreakdown({ grossCents, fee, receivables }: FeeBreakdownProps): ReactElement {
+  const { t } = useTranslation();
+  const isWithheld = receivables.some(({ status }) => status === 'withheld');
+  const isSettled = receivables.every(({ status }) => status === 'settled');
+  const netLabel = isSettled ? t('sales.fees.netReceived') : t('sales.fees.net');
+  const rule = [fee.feeRateBp > 0 && formatRateBp(fee.feeRateBp), fee.fixedCents > 0 && formatCents(fee.fixedCents)]
+    .filter(Boolean)
+    .join(' + ');
+
+  return (
+    <DetailCard>
+      <DetailRow label={t('sales.fees.gross')} value={<Amount cents={grossCents} weight="medium" />} />
+      <DetailRow
+        label={fee.feeRateBp > 0 ? t('sales.fees.feeWithRule', { rule }) : t('sales.fees.fee')}
+        value={<Amount cents={-fee.feeCents} weight="medium" />}
+      />
+      <ProgressBar variant="split" ratio={fee.netCents / grossCents} label={t('sales.fees.share')} />
+      <DetailRow
+        variant="total"
+        label={isWithheld ? t('sales.fees.netWithheld') : netLabel}
+        value={<Amount cents={fee.netCents} size="heading" tone={isWithheld ? 'secondary' : 'positive'} />}
+      />
+    </DetailCard>
+  );
+}
