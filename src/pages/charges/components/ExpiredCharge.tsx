@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { EmptyState, Screen } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+import type { ChargeSale } from '../chargeSale';
+import { ChargeHeading } from './ChargeHeading';
+import { ChargeAction } from './ChargeAction';
+
+export function ExpiredCharge({ sale }: { sale: ChargeSale }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isCanceled = sale.statusReason === 'canceled';
+
+  function chargeAgain(): void {
+    navigation.replace('NewCharge', {
+      method: sale.method,
+      amountCents: sale.grossCents,
+      description: sale.description ?? undefined,
+      unitId: sale.unitId,
+      payerName: sale.charge.payerName ?? undefined,
+    });
+  }
+
+  return (
+    <Screen
+      title={t(`charges.titles.${sale.method}`)}
+      footer={<ChargeAction icon="refresh" label={t('charges.expired.chargeAgain')} onPress={chargeAgain} />}
+    >
+      <OfflineBanner />
+      <ChargeHeading sale={sale} />
+      <EmptyState
+        icon={isCanceled ? 'close-circle-outline' : 'timer-outline'}
+        tone="neutral"
+        title={isCanceled ? t('charges.expired.canceled') : t('charges.expired.timedOut')}
+        message={t('charges.expired.message')}
+      />
+    </Screen>
+  );
+}

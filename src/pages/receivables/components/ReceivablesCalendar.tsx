@@ -1,0 +1,84 @@
+import { getMonth, getMonthRange, type DateRange, type ReceivableCell } from '@vintem/domain';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { GroupedList, ListSkeleton, MonthCalendar } from '@/components/ui';
+import { useCompany } from '@/hooks/useCompany';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useLiveList } from '@/hooks/useLiveList';
+import { useToday } from '@/hooks/useNow';
+import { combineQueries } from '@/lib/queryResult';
+import { getDayReceivablesQuery } from '@/services/receivables';
+import { usePreferencesStore } from '@/store/preferences';
+
+import { useReceivableCells } from '../hooks/useReceivableCells';
+import { findNextDueDate, getDefaultDate, sumDayPayments } from '../receivableTotals';
+import { DaySummary, EmptyDayNote } from './DaySummary';
+import { renderReceivableRow } from './ReceivableRow';
+
+const HIDDEN_CAPTION = '•••';
+
+interface ReceivablesCalendarProps {
+  header: ReactNode;
+  initialDate: string | undefined;
+  /** The months that can hold scheduled receivables, and their cells. */
+  openMonths: DateRange;
+  openCells: ReceivableCell[];
+}
+
+export function ReceivablesCalendar({
+  header,
+  initialDate,
+  openMonths,
+  openCells,
+}: ReceivablesCalendarProps): ReactElement {
+  const { formatCompactAmount } = useDateFormat();
+  const today = useToday();
+  const { scope } = useCompany();
+  const areAmountsHidden = usePreferencesStore((state) => state.areAmountsHidden);
+  const [month, setMonth] = useState(getMonth(initialDate ?? findNextDueDate(openCells) ?? today));
+  const [chosenDate, setChosenDate] = useState(initialDate);
+
+  const isOpenMonth = month >= openMonths.from && month <= openMonths.to;
+  const cellsQuery = useReceivableCells(isOpenMonth ? openMonths : { from: month, to: month });
+  const cells = cellsQuery.data ?? [];
+  const date = chosenDate && getMonth(chosenDate) === month ? chosenDate : getDefaultDate(cells, month, today);
+  const receivablesQuery = useLiveList(getDayReceivablesQuery(scope, date));
+  const dayQuery = combineQueries({ cells: cellsQuery, receivables: receivablesQuery });
+
+  function getDayCaption(day: string): string | undefined {
+    const { count, netCents } = sumDayPayments(cells, day);
+    if (count === 0) return undefined;
+    return areAmountsHidden ? HIDDEN_CAPTION : formatCompactAmount(netCents);
+  }
+
+  return (
+    <GroupedList
+      items={dayQuery.data?.receivables ?? []}
+      getKey={(receivable) => receivable.id}
+      renderItem={renderReceivableRow}
+      header={
+        <>
+          {header}
+          <MonthCalendar
+            month={month}
+            onMonthChange={setMonth}
+            selection={date}
+            onSelectDate={setChosenDate}
+            maxDate={getMonthRange(openMonths.to).to}
+            getDayCaption={getDayCaption}
+          />
+          <DaySummary date={date} cells={cells} />
+        </>
+      }
+      empty={
+        <QueryBoundary query={dayQuery} skeleton={<ListSkeleton rowCount={3} />}>
+          {() => <EmptyDayNote date={date} />}
+        </QueryBoundary>
+      }
+      onEndReached={receivablesQuery.loadMore}
+      isLoadingMore={receivablesQuery.isLoadingMore}
+      onRefresh={dayQuery.refetch}
+    />
+  );
+}

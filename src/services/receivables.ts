@@ -1,0 +1,16 @@
+import type { Receivable, ReceivableStatus } from '@vintem/domain';
+
+import { buildUnitQuery, type QuerySource, type UnitScope } from './live/sources';
+
+/** Largest first. */
+export function getDayReceivablesQuery(scope: UnitScope, dueDate: string): QuerySource<Receivable> {
+  return buildUnitQuery(scope, 'receivables', { where: [['dueDate', '==', dueDate]], orderBy: [['netCents', 'desc']] });
+}
+
+/** Scheduled receivables start with the next one due; the others, with the latest. */
+export function getReceivablesByStatusQuery(scope: UnitScope, status: ReceivableStatus): QuerySource<Receivable> {
+  return buildUnitQuery(scope, 'receivables', {
+    where: [['status', '==', status]],
+    orderBy: [['dueDate', status === 'scheduled' ? 'asc' : 'desc']],
+  });
+}
