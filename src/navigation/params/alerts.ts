@@ -1,3 +1,4 @@
 export type AlertsParams = {
   Alerts: undefined;
+  FeeChange: { alertId: string };
 };
