@@ -1,12 +1,11 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { DomainError, FIREBASE_REGION } from '@vintem/domain';
-import { bodyLimit } from 'hono/body-limit';
 import { z } from 'zod';
 import type { ServerContext } from '../core/context';
-import { MAX_BODY_BYTES } from '../core/limits';
 import { authenticate } from './authenticate';
 import type { ApiEnvironment } from './environment';
 import { handleError, sendError, toValidationError } from './errors';
+import { limitBody } from './limitBody';
 import { limitRate } from './rateLimit';
 import { chargeRoutes } from './routes/charges';
 import { companyRoutes } from './routes/company';
@@ -82,14 +81,6 @@ export function createApi(createContext: () => ServerContext): OpenAPIHono<ApiEn
   });
   api.get('/v1/openapi.json', (http) => http.json(buildOpenApiDocument()));
 
-  const limitBody = bodyLimit({
-    maxSize: MAX_BODY_BYTES,
-    onError: (http) => {
-      // The rest of the body stays unread, so the connection cannot carry another request.
-      http.header('Connection', 'close');
-      return sendError(http, { code: 'payloadTooLarge', message: `The body exceeds ${MAX_BODY_BYTES} bytes` });
-    },
-  });
   api.use('/v1/*', limitBody, authenticate, limitRate);
   api.route('/', routes);
   return api;

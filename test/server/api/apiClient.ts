@@ -33,6 +33,7 @@ export async function setUpApi(server: LocalServer) {
 
     return {
       apiKeyId,
+      key,
       send,
       get: (path: string, query: Record<string, string> = {}) => send(`${path}?${new URLSearchParams(query)}`, {}),
       post: (path: string, body?: object, idempotencyKey?: string) =>

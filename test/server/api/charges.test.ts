@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { createTestCompany } from '../../support/TestCompany';
@@ -93,6 +95,28 @@ test('cancels a pending charge, audited under the key', async () => {
   expect((await company.list('auditEvents')).filter((event) => event.target === id)).toMatchObject([
     { action: 'charge.canceled', userId: client.apiKeyId, userName: 'ERP' },
   ]);
+});
+
+test('cancels on a POST with no body and no Content-Length, as curl sends it', async () => {
+  const { id } = (await client.post('/charges', buildRequest())).body;
+  const request = createRequest(`${api.url}/charges/${id}/cancel`, { method: 'POST', agent: false });
+  request.setHeader('authorization', `Bearer ${client.key}`);
+  request.removeHeader('content-length');
+  request.removeHeader('transfer-encoding');
+  const [response] = await once(request.end(), 'response');
+
+  expect(response.resume().statusCode).toBe(200);
+});
+
+test('accepts a chunked body', async () => {
+  const response = await fetch(`${api.url}/charges`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${client.key}`, 'content-type': 'application/json' },
+    body: new Blob([JSON.stringify(buildRequest())]).stream(),
+    duplex: 'half',
+  });
+
+  expect(await response.json()).toMatchObject({ object: 'charge', status: 'pending' });
 });
 
 test('answers 409 to canceling a paid charge', async () => {
