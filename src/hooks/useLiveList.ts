@@ -13,7 +13,7 @@ const DEFAULT_PAGE_SIZE = 30;
 export interface LiveListResult<Row> extends LiveResult<Row[]> {
   hasMore: boolean;
   isLoadingMore: boolean;
-  /** Does nothing while offline, while a page is loading, or after the last page. */
+  /** Does nothing while a page is loading or after the last page. Offline, it waits for the connection. */
   loadMore(): void;
 }
 

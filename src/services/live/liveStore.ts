@@ -126,10 +126,7 @@ export function createLiveStore(firestore: Firestore, storedCopies: StoredCopies
         queueMicrotask(() => releaseEntry(entry));
       };
     },
-    loadMore(key) {
-      const entry = entries.get(key);
-      if (entry?.state.syncStatus !== 'outOfSync') entry?.subscription?.loadMore?.();
-    },
+    loadMore: (key) => entries.get(key)?.subscription?.loadMore?.(),
     retry(key) {
       const entry = entries.get(key);
       if (entry?.state.error === undefined) return;

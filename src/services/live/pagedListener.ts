@@ -37,6 +37,7 @@ function openPages<Row extends Identified>(
   observer: Observer<PagedData<Row>>,
 ): Subscription {
   const pages: Page<Row>[] = [];
+  let isInSync = false;
   let isLoadRequested = false;
 
   function reportData(): void {
@@ -58,9 +59,11 @@ function openPages<Row extends Identified>(
       (snapshot) => {
         if (snapshot.metadata.fromCache) {
           // A later page starts from the cache while the first page is still in sync.
-          if (page === pages[0]) observer.onOutOfSync();
-          return;
+          if (page !== pages[0]) return;
+          isInSync = false;
+          return observer.onOutOfSync();
         }
+        isInSync = true;
         page.rows = snapshot.docs.map(convertToRow<Row>);
         page.lastDocument = snapshot.docs.at(-1);
         reportData();
@@ -77,10 +80,11 @@ function openPages<Row extends Identified>(
   }
 
   function loadMore(): void {
-    // A list that shows its stored copy can reach its end before the first page arrives.
-    isLoadRequested = pages[0]?.rows === null;
     const lastPage = pages.at(-1);
-    if (lastPage?.lastDocument === undefined || lastPage.rows?.length !== pageSize) return;
+    if (pages.length > 1 && lastPage?.rows === null) return;
+    // A list reports its end once, which may happen offline or while it shows its stored copy.
+    isLoadRequested = !isInSync;
+    if (isLoadRequested || lastPage?.lastDocument === undefined || lastPage.rows?.length !== pageSize) return;
 
     const cursor = lastPage.lastDocument;
     listenToPage(lastPage, query(lastPage.openEndedQuery, endAt(cursor)));
