@@ -1,3 +1,4 @@
+import { accountJobs } from './accounts';
 import { companyJobs } from './companies';
 import type { Job } from './core/job';
 import { integrationJobs } from './integrations';
@@ -7,6 +8,7 @@ import { saleJobs } from './sales';
 
 export const jobs = {
   ...saleJobs,
+  ...accountJobs,
   ...companyJobs,
   ...payoutJobs,
   ...integrationJobs,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/hooks/useCompany';
@@ -8,10 +8,11 @@ import { OptionList, Sheet } from './ui';
 interface UnitPickerSheetProps {
   isOpen: boolean;
   onClose: () => void;
+  footer?: ReactNode;
 }
 
 /** Changes the unit selection that every screen follows. Archived units come last: they still have a history. */
-export function UnitPickerSheet({ isOpen, onClose }: UnitPickerSheetProps): ReactElement {
+export function UnitPickerSheet({ isOpen, onClose, footer }: UnitPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { units, activeUnits, selectedUnit, selectUnit } = useCompany();
   const unitOptions = [...activeUnits, ...units.filter((unit) => unit.isArchived)].map((unit) => ({
@@ -21,7 +22,7 @@ export function UnitPickerSheet({ isOpen, onClose }: UnitPickerSheetProps): Reac
   }));
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('common.unit')}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('common.unit')} footer={footer}>
       <OptionList<string | null>
         options={units.length > 1 ? [{ value: null, label: t('common.allUnits') }, ...unitOptions] : unitOptions}
         value={selectedUnit?.id ?? null}

@@ -54,6 +54,12 @@ export const common: typeof ptBR = {
     chooseDate: 'Choose a date',
     invalid: 'Check this field',
   },
+  discard: {
+    title: 'Leave without finishing?',
+    message: 'What you typed will be lost.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   errorState: { title: 'We could not load this' },
   periods: {
     title: 'Period',

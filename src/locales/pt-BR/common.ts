@@ -52,6 +52,12 @@ export const common = {
     chooseDate: 'Escolha uma data',
     invalid: 'Confira este campo',
   },
+  discard: {
+    title: 'Sair sem concluir?',
+    message: 'O que você digitou será perdido.',
+    confirm: 'Descartar',
+    keep: 'Continuar editando',
+  },
   errorState: { title: 'Não foi possível carregar' },
   periods: {
     title: 'Período',
