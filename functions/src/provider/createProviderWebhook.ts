@@ -1,11 +1,10 @@
 import { DomainError } from '@vintem/domain';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { companyEventHandlers } from '../companies';
 import type { ServerContext } from '../core/context';
 import { getErrorFields } from '../core/logger';
-import { MAX_BODY_BYTES } from '../core/limits';
+import { BODY_TOO_LARGE_MESSAGE, isBodyTooLarge } from '../core/bodySize';
 import { parseInput } from '../core/parseInput';
 import { payoutEventHandlers } from '../payouts';
 import { saleEventHandlers } from '../sales';
@@ -24,12 +23,9 @@ type EventResult = { decision: EventDecision } | { decision: 'retry'; message: s
 
 /** Receives the provider's signed events. Nothing is applied unless the signature and every event are valid. */
 export function createProviderWebhook(createContext: () => ServerContext): Hono {
-  const limitBody = bodyLimit({
-    maxSize: MAX_BODY_BYTES,
-    onError: (http) => http.json({ message: `The body exceeds ${MAX_BODY_BYTES} bytes` }, 413),
-  });
+  return new Hono().post('/', async (http) => {
+    if (await isBodyTooLarge(http.req)) return http.json({ message: BODY_TOO_LARGE_MESSAGE }, 413);
 
-  return new Hono().post('/', limitBody, async (http) => {
     const context = createContext();
     let events: ProviderEvent[];
     try {
