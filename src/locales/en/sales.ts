@@ -66,9 +66,7 @@ export const sales: typeof ptBR = {
   installments: {
     title: 'When you get paid',
     titleWithheld: 'Withheld settlements',
-    plans: { d1: 'D+1', d30: 'Standard · D+30' },
     number: 'Installment {{number}}',
-    statuses: { settled: 'Settled', withheld: 'Withheld' },
   },
   references: {
     description: 'Description',

@@ -63,9 +63,7 @@ export const sales = {
   installments: {
     title: 'Quando você recebe',
     titleWithheld: 'Repasses retidos',
-    plans: { d1: 'D+1', d30: 'Padrão · D+30' },
     number: 'Parcela {{number}}',
-    statuses: { settled: 'Recebida', withheld: 'Retida' },
   },
   references: {
     description: 'Descrição',

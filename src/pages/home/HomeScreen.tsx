@@ -8,9 +8,11 @@ import { useCompany } from '@/hooks/useCompany';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useOperatorDevice } from '@/hooks/useOperatorDevice';
+import { useUnreadAlerts } from '@/hooks/useUnreadAlerts';
 import { combineQueries } from '@/lib/queryResult';
 import { getSalesQuery } from '@/services/sales';
 
+import { AlertBanner } from './components/AlertBanner';
 import { BalanceSection } from './components/BalanceSection';
 import { CompanyPicker } from './components/CompanyPicker';
 import { DaySalesCard } from './components/DaySalesCard';
@@ -28,6 +30,7 @@ export function HomeScreen(): ReactElement {
   const { company, scope, can } = useCompany();
   const { deviceId } = useOperatorDevice();
   const isOffline = useIsOffline();
+  const [newestAlert] = useUnreadAlerts().alerts;
   const hasFirstSteps = useHasFirstSteps();
   const daySalesQuery = useDaySales();
   const latestSalesQuery = useLiveQuery(getSalesQuery(scope, { deviceId }, LATEST_SALE_COUNT));
@@ -41,6 +44,7 @@ export function HomeScreen(): ReactElement {
     <Screen header="large" title={<CompanyPicker />} headerActions={<HeaderActions />} onRefresh={refetch}>
       <OfflineBanner updatedAt={updatedAt} />
       <CompanyStatusBanner />
+      {newestAlert && <AlertBanner alert={newestAlert} />}
       <QueryBoundary query={daySalesQuery} skeleton={<DaySalesSkeleton />}>
         {(daySales) => (
           <DaySalesCard daySales={daySales} deviceId={deviceId} latestSales={latestSales} isLive={isLive} />

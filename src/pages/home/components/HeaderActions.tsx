@@ -2,22 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCompany } from '@/hooks/useCompany';
 import { useUnreadAlerts } from '@/hooks/useUnreadAlerts';
 import { usePreferencesStore } from '@/store/preferences';
 
+import { useOpenAlerts } from '../hooks/useOpenAlerts';
+
 export function HeaderActions(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { can } = useCompany();
+  const openAlerts = useOpenAlerts();
   const { badge } = useUnreadAlerts();
   const { areAmountsHidden, toggleAmountsHidden } = usePreferencesStore();
-
-  function openAlerts(): void {
-    if (can('viewFinances')) navigation.navigate('Alerts');
-    else navigation.popTo('Tabs', { screen: 'AlertsTab' });
-  }
 
   return (
     <>

@@ -1,8 +1,9 @@
-import { formatCents, formatRateBp, type Receivable, type SaleFee } from '@vintem/domain';
+import { type Receivable, type SaleFee } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Amount, DetailCard, DetailRow, ProgressBar } from '@/components/ui';
+import { formatFeeRule } from '@/lib/formatFeeRule';
 
 interface FeeBreakdownProps {
   grossCents: number;
@@ -15,9 +16,7 @@ export function FeeBreakdown({ grossCents, fee, receivables }: FeeBreakdownProps
   const isWithheld = receivables.some(({ status }) => status === 'withheld');
   const isSettled = receivables.every(({ status }) => status === 'settled');
   const netLabel = isSettled ? t('sales.fees.netReceived') : t('sales.fees.net');
-  const rule = [fee.feeRateBp > 0 && formatRateBp(fee.feeRateBp), fee.fixedCents > 0 && formatCents(fee.fixedCents)]
-    .filter(Boolean)
-    .join(' + ');
+  const rule = formatFeeRule({ rateBp: fee.feeRateBp, fixedCents: fee.fixedCents });
 
   return (
     <DetailCard>

@@ -1,4 +1,4 @@
-import { countCalendarDays, type Receivable, type SettlementPlan } from '@vintem/domain';
+import { countCalendarDays, getHolidayBetween, type Receivable, type SettlementPlan } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +20,7 @@ export function InstallmentList({ receivables, settlementPlan }: InstallmentList
     <>
       <SectionHeader
         title={t(isWithheld ? 'sales.installments.titleWithheld' : 'sales.installments.title')}
-        trailing={<Badge tone="info" label={t(`sales.installments.plans.${settlementPlan}`)} />}
+        trailing={<Badge tone="info" label={t(`receivables.plans.${settlementPlan}`)} />}
       />
       <RowGroup>
         {receivables.map((receivable) => (
@@ -35,6 +35,7 @@ function InstallmentRow({ receivable }: { receivable: Receivable }): ReactElemen
   const { t } = useTranslation();
   const { formatRelativeDay, formatShortDate, formatWeekday } = useDateFormat();
   const { installmentNo, dueDate, netCents, status } = receivable;
+  const holiday = getHolidayBetween(receivable.nominalDueDate, dueDate);
   const isNearToday = Math.abs(countCalendarDays(useToday(), dueDate)) <= 1;
 
   return (
@@ -56,6 +57,11 @@ function InstallmentRow({ receivable }: { receivable: Receivable }): ReactElemen
             {isNearToday ? formatRelativeDay(dueDate) : formatWeekday(dueDate)}
           </Text>
         </Text>
+        {holiday && (
+          <Text variant="caption" tone="secondary">
+            {t('receivables.movedByHoliday', { holiday: t(`receivables.holidays.${holiday}`) })}
+          </Text>
+        )}
       </View>
       <View className="max-w-[45%] items-end gap-px">
         <Amount
@@ -64,10 +70,7 @@ function InstallmentRow({ receivable }: { receivable: Receivable }): ReactElemen
           isStruckThrough={status === 'withheld'}
         />
         {status !== 'scheduled' && (
-          <Badge
-            tone={status === 'settled' ? 'positive' : 'negative'}
-            label={t(`sales.installments.statuses.${status}`)}
-          />
+          <Badge tone={status === 'settled' ? 'positive' : 'negative'} label={t(`receivables.statuses.${status}`)} />
         )}
       </View>
     </View>
