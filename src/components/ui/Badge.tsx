@@ -21,7 +21,13 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
       className={clsx('max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-[3px]', toneClassName, className)}
     >
       {icon && <Icon name={icon} size={14} tone={textTone} />}
-      <Text variant="small" weight="semibold" tone={textTone} className="shrink">
+      <Text
+        variant="small"
+        weight="semibold"
+        tone={textTone}
+        className="shrink"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {label}
       </Text>
     </View>

@@ -21,7 +21,7 @@ interface MonthCalendarProps {
   onSelectDate: (date: string) => void;
   minDate?: string;
   maxDate?: string;
-  /** Short text below the day's number, such as "3,9 mil". */
+  /** Short text below the day's number, such as "3,9 mil". It is gray on past days. */
   getDayCaption?: (date: string) => string | undefined;
 }
 
@@ -84,7 +84,7 @@ export function MonthCalendar({
                   caption={getDayCaption?.(date)}
                   hasCaptionSpace={getDayCaption !== undefined}
                   range={range}
-                  isToday={date === today}
+                  today={today}
                   isDisabled={date < (minDate ?? date) || date > (maxDate ?? date)}
                   onPress={() => onSelectDate(date)}
                 />
@@ -103,12 +103,14 @@ interface DayProps {
   caption: string | undefined;
   hasCaptionSpace: boolean;
   range: DateRange | null;
-  isToday: boolean;
+  today: string;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function Day({ date, label, caption, hasCaptionSpace, range, isToday, isDisabled, onPress }: DayProps): ReactElement {
+function Day({ date, label, caption, hasCaptionSpace, range, today, isDisabled, onPress }: DayProps): ReactElement {
+  const isToday = date === today;
+  const captionTone = date < today ? 'secondary' : 'positive';
   const isEndpoint = date === range?.from || date === range?.to;
   const isInRange = range !== null && date >= range.from && date <= range.to;
   const unselectedTone = hasCaptionSpace && !caption && !isToday ? 'secondary' : 'default';
@@ -147,7 +149,7 @@ function Day({ date, label, caption, hasCaptionSpace, range, isToday, isDisabled
           <Text
             variant="micro"
             weight="semibold"
-            tone={isEndpoint ? 'onPrimary' : 'positive'}
+            tone={isEndpoint ? 'onPrimary' : captionTone}
             allowFontScaling={false}
             className="text-center"
           >
