@@ -32,10 +32,10 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean, onPreviousStep?
     <ConfirmSheet
       isOpen
       onClose={() => setBlockedAction(null)}
-      title={t('charges.discard.title')}
-      message={t('charges.discard.message')}
-      confirmLabel={t('charges.discard.confirm')}
-      cancelLabel={t('charges.discard.keep')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.keep')}
       isDestructive
       onConfirm={() => discardInput(blockedAction)}
     />

@@ -88,10 +88,4 @@ export const charges: typeof ptBR = {
   },
   closed: { title: 'There is no open charge', message: 'Check the payment’s status in the sale details.' },
   viewSale: 'View the sale',
-  discard: {
-    title: 'Leave without finishing?',
-    message: 'What you typed will be lost.',
-    confirm: 'Discard',
-    keep: 'Keep editing',
-  },
 };

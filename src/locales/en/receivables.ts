@@ -12,8 +12,6 @@ export const receivables: typeof ptBR = {
   filters: { scheduled: 'Scheduled', settled: 'Settled', withheld: 'Withheld' },
   movedByHoliday: 'Moved by a holiday: {{holiday}}',
   day: {
-    count_one: '{{count}} settlement',
-    count_other: '{{count}} settlements',
     withheld: '{{amount}} withheld for a refund or chargeback, not in the day’s total.',
     empty: 'Nothing to receive on this day.',
     weekend: 'There are no settlements on weekends. Anything due on this day moves to {{date}}.',

@@ -86,10 +86,4 @@ export const charges = {
   },
   closed: { title: 'Não há cobrança em aberto', message: 'Confira a situação do pagamento nos detalhes da venda.' },
   viewSale: 'Ver a venda',
-  discard: {
-    title: 'Sair sem concluir?',
-    message: 'O que você digitou será perdido.',
-    confirm: 'Descartar',
-    keep: 'Continuar editando',
-  },
 };

@@ -10,8 +10,6 @@ export const receivables = {
   filters: { scheduled: 'Agendados', settled: 'Pagos', withheld: 'Retidos' },
   movedByHoliday: 'Adiado por feriado: {{holiday}}',
   day: {
-    count_one: '{{count}} repasse',
-    count_other: '{{count}} repasses',
     withheld: '{{amount}} retido por estorno ou contestação, fora do total do dia.',
     empty: 'Nada a receber neste dia.',
     weekend: 'Não há repasse em fim de semana. O que cairia neste dia passa para {{date}}.',

@@ -23,9 +23,8 @@ export function ChargeUnitChip({ control }: Pick<AmountForm, 'control'>): ReactE
 
   if (activeUnits.every((unit) => unit.id === unitId)) return null;
   return (
-    <View className="max-w-[45%]">
+    <View className="max-w-[40%]">
       <Chip
-        icon="storefront-outline"
         label={unitName ?? t('common.unit')}
         accessibilityLabel={unitName && `${t('common.unit')}: ${unitName}`}
         hasChevron

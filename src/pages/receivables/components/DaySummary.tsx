@@ -21,10 +21,7 @@ export function DaySummary({ date, cells }: DaySummaryProps): ReactElement {
 
   return (
     <>
-      <SectionHeader
-        title={formatDayHeader(date)}
-        trailing={count > 0 ? t('receivables.day.count', { count }) : null}
-      />
+      <SectionHeader title={formatDayHeader(date)} />
       {count > 0 && (
         <Card>
           <StatRow

@@ -31,9 +31,12 @@ function ReceivableRow({ receivable }: { receivable: Receivable }): ReactElement
       }
       subtitle={
         <View>
-          <Text variant="caption" tone="secondary">
-            {`${formatAmount(receivable.grossCents)} − ${formatAmount(receivable.feeCents)}`}
-          </Text>
+          <View className="flex-row flex-wrap gap-x-1">
+            <Text variant="caption" tone="secondary">
+              {formatAmount(receivable.grossCents)}
+            </Text>
+            <Text variant="caption" tone="secondary">{`− ${formatAmount(receivable.feeCents)}`}</Text>
+          </View>
           {holiday && (
             <Text variant="caption" tone="warning">
               {t('receivables.movedByHoliday', { holiday: t(`receivables.holidays.${holiday}`) })}

@@ -15,6 +15,7 @@ import { useReceivableCells } from '../hooks/useReceivableCells';
 import { findNextDueDate, getDefaultDate, sumDayPayments } from '../receivableTotals';
 import { DaySummary, EmptyDayNote } from './DaySummary';
 import { renderReceivableRow } from './ReceivableRow';
+import { ReceivablesEmptyState } from './ReceivablesEmptyState';
 
 const HIDDEN_CAPTION = '•••';
 
@@ -42,6 +43,7 @@ export function ReceivablesCalendar({
   const isOpenMonth = month >= openMonths.from && month <= openMonths.to;
   const cellsQuery = useReceivableCells(isOpenMonth ? openMonths : { from: month, to: month });
   const cells = cellsQuery.data ?? [];
+  const hasNoReceivables = isOpenMonth && openCells.length === 0;
   const date = chosenDate && getMonth(chosenDate) === month ? chosenDate : getDefaultDate(cells, month, today);
   const receivablesQuery = useLiveList(getDayReceivablesQuery(scope, date));
   const dayQuery = combineQueries({ cells: cellsQuery, receivables: receivablesQuery });
@@ -68,12 +70,12 @@ export function ReceivablesCalendar({
             maxDate={getMonthRange(openMonths.to).to}
             getDayCaption={getDayCaption}
           />
-          <DaySummary date={date} cells={cells} />
+          {!hasNoReceivables && <DaySummary date={date} cells={cells} />}
         </>
       }
       empty={
         <QueryBoundary query={dayQuery} skeleton={<ListSkeleton rowCount={3} />}>
-          {() => <EmptyDayNote date={date} />}
+          {() => (hasNoReceivables ? <ReceivablesEmptyState /> : <EmptyDayNote date={date} />)}
         </QueryBoundary>
       }
       onEndReached={receivablesQuery.loadMore}

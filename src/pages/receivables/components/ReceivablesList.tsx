@@ -3,15 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
-import {
-  EmptyState,
-  GroupedList,
-  ListSkeleton,
-  SegmentedControl,
-  useFormatAmount,
-  type IconName,
-} from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { EmptyState, GroupedList, ListSkeleton, SegmentedControl, useFormatAmount } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useLiveList } from '@/hooks/useLiveList';
@@ -20,12 +12,7 @@ import { getReceivablesByStatusQuery } from '@/services/receivables';
 import { useReceivableCells } from '../hooks/useReceivableCells';
 import { sumReceivableCells } from '../receivableTotals';
 import { renderReceivableRow } from './ReceivableRow';
-
-const EMPTY_ICONS: Record<ReceivableStatus, IconName> = {
-  scheduled: 'calendar-outline',
-  settled: 'wallet-outline',
-  withheld: 'shield-checkmark-outline',
-};
+import { ReceivablesEmptyState } from './ReceivablesEmptyState';
 
 export function ReceivablesList({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +50,18 @@ export function ReceivablesList({ header }: { header: ReactNode }): ReactElement
       }
       empty={
         <QueryBoundary query={receivablesQuery} skeleton={<ListSkeleton hasHeader />}>
-          {() => <ReceivablesEmptyState status={status} onClearFilter={() => setStatus('scheduled')} />}
+          {() =>
+            status === 'scheduled' ? (
+              <ReceivablesEmptyState />
+            ) : (
+              <EmptyState
+                icon={status === 'settled' ? 'wallet-outline' : 'shield-checkmark-outline'}
+                title={t(`receivables.empty.${status}.title`)}
+                message={t(`receivables.empty.${status}.message`)}
+                action={{ label: t('common.actions.clearFilters'), onPress: () => setStatus('scheduled') }}
+              />
+            )
+          }
         </QueryBoundary>
       }
       onEndReached={receivablesQuery.loadMore}
@@ -77,27 +75,4 @@ function getDueMonths(receivables: Receivable[]): DateRange | null {
   const months = receivables.map((receivable) => getMonth(receivable.dueDate)).sort();
   const [from, to] = [months.at(0), months.at(-1)];
   return from && to ? { from, to } : null;
-}
-
-interface ReceivablesEmptyStateProps {
-  status: ReceivableStatus;
-  onClearFilter: () => void;
-}
-
-function ReceivablesEmptyState({ status, onClearFilter }: ReceivablesEmptyStateProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-
-  return (
-    <EmptyState
-      icon={EMPTY_ICONS[status]}
-      title={t(`receivables.empty.${status}.title`)}
-      message={t(`receivables.empty.${status}.message`)}
-      action={
-        status === 'scheduled'
-          ? { label: t('receivables.empty.newCharge'), onPress: () => navigation.navigate('NewCharge') }
-          : { label: t('common.actions.clearFilters'), onPress: onClearFilter }
-      }
-    />
-  );
 }

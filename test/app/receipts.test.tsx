@@ -1,0 +1,73 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { SaleReceiptButton } from '@/components/SaleReceiptButton';
+
+import { createTestCompany } from '../support/TestCompany';
+import { renderApp } from './renderApp';
+import { setUpAppTests } from './setUpAppTests';
+
+const { getServer } = setUpAppTests();
+
+async function openReceiptSheet() {
+  const company = await createTestCompany(getServer(), { unitNames: ['Centro'] });
+  const { saleId } = await company.sendSale({
+    method: 'credit',
+    installments: 3,
+    grossCents: 30_000,
+    cardBrand: 'Visa',
+    cardLast4: '4821',
+    nsu: '004417',
+    occurredAt: '2026-12-15T02:30:00.000Z',
+  });
+  const sale = await company.get('sales', saleId);
+  const { platform } = await renderApp({ user: company.owner, content: <SaleReceiptButton sale={sale} /> });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Issue receipt' }));
+  return { company, saleId, platform };
+}
+
+test('shares a text receipt with no fee or net amount', async () => {
+  const { company, saleId, platform } = await openReceiptSheet();
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send as text' }));
+
+  await waitFor(() => expect(platform.records.sharedTexts).toHaveLength(1));
+  expect(platform.records.sharedTexts[0].split('\n')).toEqual([
+    'Sale receipt',
+    'R$ 300,00',
+    'December 14, 2026, 23:30',
+    '',
+    'Payment method: Credit',
+    'Installments: 3x',
+    'Card: Visa ending in 4821',
+    'Unit: Centro',
+    'NSU: 004417',
+    `Sale ID: ${saleId}`,
+    '',
+    'Company: Padaria Aurora',
+    'Legal name: Padaria Aurora Ltda',
+    `CPF/CNPJ: ${(await company.getCompany()).taxIdDisplay}`,
+    '',
+    'Issued by Vintém. This is not a tax document.',
+  ]);
+});
+
+test('records a shared PDF in the audit log', async () => {
+  const { company, saleId, platform } = await openReceiptSheet();
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send as PDF' }));
+
+  await waitFor(() => expect(platform.records.sharedPdfs).toHaveLength(1));
+  expect(await company.list('auditEvents')).toContainEqual(
+    expect.objectContaining({ action: 'receipt.shared', target: saleId, userId: company.owner.id }),
+  );
+});
+
+test('keeps the sheet open with an error when printing fails', async () => {
+  const { platform } = await openReceiptSheet();
+  jest.spyOn(platform.sharing, 'sharePdf').mockRejectedValue(new Error('No space left on device'));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send as PDF' }));
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send as PDF' })).toBeEnabled();
+});
