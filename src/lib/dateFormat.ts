@@ -106,7 +106,7 @@ export function createDateFormat(t: TFunction, today: string): DateFormat {
   };
 }
 
-function formatTime(instant: string): string {
+export function formatTime(instant: string): string {
   const { hour, minute } = getSaoPauloTime(new Date(instant));
   return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
 }
