@@ -38,7 +38,7 @@ export function StackNavigator({
   shouldOfferInvitation = false,
   onReady,
   onInvitationOffered,
-}: StackNavigatorProps): ReactElement | null {
+}: StackNavigatorProps): ReactElement {
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
@@ -55,7 +55,6 @@ export function StackNavigator({
     onInvitationOffered?.();
   }, [isReady, navigationRef, onInvitationOffered, shouldOfferInvitation]);
 
-  if (rootRouteName !== 'Tabs' && !routes.stackRoutes.some((route) => route.name === rootRouteName)) return null;
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -1,8 +1,10 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { PORTS } from '../../dev/stack/settings';
 import { getInboxCode } from '../support/inbox';
 import { createTestCompany } from '../support/TestCompany';
 import { createTestUser } from '../support/TestUser';
+import { getClosedPort } from './getClosedPort';
 import { renderApp, type RunningApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 import { createTestPlatform } from './testPlatform';
@@ -91,6 +93,16 @@ describe('sign-in', () => {
     await renderApp({ platform });
 
     expect(await screen.findByRole('button', { name: 'You are offline' })).toBeDisabled();
+  });
+
+  test('is disabled when the server is unreachable, then offers a retry', async () => {
+    const user = await createTestUser(getServer());
+    await renderApp({ ports: { ...PORTS, functions: await getClosedPort() } });
+
+    await submitPassword(user.email, user.password);
+
+    expect(await screen.findByRole('button', { name: 'You are offline' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeEnabled();
   });
 
   test('returns to the sign-in screen when the session is revoked', async () => {

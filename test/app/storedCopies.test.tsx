@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { Text } from 'react-native';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -13,8 +11,8 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { buildUnitQuery } from '@/services/live/sources';
 import { STORED_COPIES_KEY } from '@/services/live/storedCopies';
 
-import { LOOPBACK } from '../../dev/stack/settings';
 import { createTestCompany } from '../support/TestCompany';
+import { getClosedPort } from './getClosedPort';
 import { renderApp, type RunningApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -55,15 +53,6 @@ async function renderAsManager() {
   return { app, company, manager };
 }
 
-/** Returns ports that nothing listens on, as when the network is up and the server is not. */
-async function getClosedPorts() {
-  const server = createServer().listen(0, LOOPBACK);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return { auth: port, firestore: port, functions: port };
-}
-
 test('a cold start in airplane mode shows the stored data read only, then resumes', async () => {
   const { app, company } = await renderAsManager();
   await app.stop();
@@ -84,8 +73,9 @@ test('a cold start in airplane mode shows the stored data read only, then resume
 
 test('a cold start with the network up and the server unreachable counts as offline', async () => {
   const { app } = await renderAsManager();
+  const port = await getClosedPort();
 
-  await app.restart({ content, ports: await getClosedPorts() });
+  await app.restart({ content, ports: { auth: port, firestore: port, functions: port } });
 
   expect(await screen.findByRole('button', { name: 'You are offline' })).toBeDisabled();
   expect(screen.getByText('manager sees 30000')).toBeOnTheScreen();

@@ -32,7 +32,9 @@ export function createAppServices(backend: Backend, platform: Platform): AppServ
   const connection = createConnection(backend.firestore, platform.network);
   const database = createDatabase(backend.firestore, connection);
   const storedCopies = createStoredCopies(platform.cipher);
-  const liveStore = createLiveStore(backend.firestore, storedCopies);
+  // A denial usually means that the user or member document has changed. The Firestore client holds that change back
+  // until the stream's next consistent snapshot, which need not follow a rejected listener.
+  const liveStore = createLiveStore(backend.firestore, storedCopies, connection.resync);
   const session = createSessionManager({
     backend,
     connection,

@@ -27,6 +27,8 @@ export interface Connection {
   start(): () => void;
   /** Reports the state of the listener that stays open for the whole session; `idle` when there is none. */
   reportSyncStatus(status: 'idle' | 'connecting' | 'live' | 'outOfSync', lastSyncedAt: string | null): void;
+  /** Makes every open listener ask the server for its current state. */
+  resync(): void;
   /** Skips Firestore's reconnection backoff, which grows to a minute. */
   reconnect(): void;
   /** Sends one request with a timeout. Rejects with a DomainError, and never queues or retries. */
@@ -60,6 +62,13 @@ export function createConnection(firestore: Firestore, network: Network): Connec
     void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
   }
 
+  function resync(): void {
+    if (store.getState().isNetworkDown) return;
+    // Firestore runs both calls in order on its own queue.
+    void disableNetwork(firestore);
+    void enableNetwork(firestore);
+  }
+
   function reportFailedRequest(): void {
     store.setState({ hasRequestFailed: true });
     clearTimeout(cooldownTimer);
@@ -86,12 +95,9 @@ export function createConnection(firestore: Firestore, network: Network): Connec
       const delayMs = status === 'outOfSync' ? OUT_OF_SYNC_DELAY_MS : CONNECTING_DELAY_MS;
       outOfSyncTimer = setTimeout(() => store.setState({ isDatabaseUnreachable: true }), delayMs);
     },
+    resync,
     reconnect() {
-      const { isNetworkDown, isDatabaseUnreachable } = store.getState();
-      if (isNetworkDown || !isDatabaseUnreachable) return;
-      // Firestore runs both calls in order on its own queue.
-      void disableNetwork(firestore);
-      void enableNetwork(firestore);
+      if (store.getState().isDatabaseUnreachable) resync();
     },
     async sendRequest(request, timeoutMs = REQUEST_TIMEOUT_MS) {
       if (store.getState().isNetworkDown) throw new DomainError('offline');

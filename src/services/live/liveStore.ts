@@ -45,7 +45,7 @@ export interface LiveStore {
 
 const INITIAL_STATE: LiveState<never> = { data: undefined, updatedAt: null };
 
-export function createLiveStore(firestore: Firestore, storedCopies: StoredCopies): LiveStore {
+export function createLiveStore(firestore: Firestore, storedCopies: StoredCopies, onDenial: () => void): LiveStore {
   const entries = new Map<string, Entry>();
   let isPaused = false;
 
@@ -85,6 +85,7 @@ export function createLiveStore(firestore: Firestore, storedCopies: StoredCopies
     if (isDenied) storedCopies.eraseAfterDenial(entry.target.key);
     const { data, updatedAt } = isDenied ? INITIAL_STATE : entry.state;
     setState(entry, { data, updatedAt, error });
+    if (isDenied) onDenial();
   }
 
   function openListener(entry: Entry): void {
