@@ -1,3 +1,91 @@
 import type { withdrawals as ptBR } from '../pt-BR/withdrawals';
 
-export const withdrawals: typeof ptBR = {};
+export const withdrawals: typeof ptBR = {
+  title: 'Withdraw',
+  historyLink: 'History',
+  withdrawAll: 'Withdraw all',
+  recipient: 'To',
+  pixKey: 'PIX key',
+  destination: {
+    title: 'Where does the money go?',
+    companyKey: 'Company key',
+    otherKey: 'Another key',
+    otherKeyHint: 'CPF, CNPJ, mobile, e-mail or random key',
+    useKey: 'Use this key',
+  },
+  confirmation: {
+    title: 'Check before you withdraw',
+    todayCount: "Today's withdrawals",
+    countOfLimit: '{{number}} of {{limit}}',
+    newKey: "This is the first withdrawal to this key. For your safety, we'll ask for a code sent to your e-mail.",
+    reason: 'Confirm the withdrawal of {{amount}}',
+  },
+  history: {
+    title: 'Withdrawal history',
+    open: 'See withdrawal history',
+    emptyTitle: 'No withdrawals yet',
+    emptyMessage: 'Your withdrawals stay here, each with its receipt.',
+    newWithdrawal: 'Make a withdrawal',
+  },
+  refund: {
+    title: 'Refund this sale?',
+    cost: { settled: 'Taken from your balance', scheduled: 'You no longer receive' },
+    warning: "The customer gets the full amount back and the fee is returned to you. This can't be undone.",
+    reason: 'Confirm the refund of {{amount}}',
+    seeSale: 'See sale',
+  },
+  payout: {
+    available: 'Available: {{amount}}',
+    balanceUnknown: 'Balance unavailable right now',
+    source: 'From',
+    chooseSource: 'Which balance pays?',
+    balanceAfter: 'Balance afterward',
+    requestedBy: 'Made by',
+    transactionId: 'Transaction ID',
+    shareReceipt: 'Send receipt',
+    confirmWith: {
+      biometrics: 'Confirm with biometrics',
+      passcode: "Confirm with your phone's PIN",
+      none: 'Confirm with your password',
+    },
+    unknownResult: {
+      title: 'No answer yet',
+      message: 'If the request arrived, its result will show here. You can confirm again: the money leaves only once.',
+    },
+    recovered: 'This is the result of the request you had already sent. No other was made.',
+    inProgress: "We're waiting for the bank to confirm. You can leave this screen: we'll alert you if it fails.",
+    statuses: { requested: 'Requested', processing: 'In progress', paid: 'Paid', failed: 'Failed' },
+    allStatuses: 'All statuses',
+    noMatchTitle: 'Nothing matches these filters',
+    noMatchMessage: 'Choose another period or status.',
+    failReasons: {
+      accountClosed: 'The destination account is closed',
+      rejectedByBank: 'The destination bank refused it',
+      returned: 'The destination bank returned the money',
+      providerError: 'The payment service failed',
+    },
+    results: {
+      withdrawal: {
+        progress: 'Withdrawal in progress',
+        success: 'Withdrawal sent',
+        failure: 'The withdrawal failed',
+        afterFailure: 'The amount is back in your balance.',
+        receiptTitle: 'PIX withdrawal receipt',
+      },
+      bill: {
+        progress: 'Payment in progress',
+        success: 'Bill paid',
+        failure: 'The bill was not paid',
+        afterFailure: 'The amount is back in your balance, and the bill is still open.',
+        receiptTitle: 'Payment receipt',
+      },
+      refund: {
+        progress: 'Refund in progress',
+        success: 'Sale refunded',
+        failure: 'The refund failed',
+        afterFailure: 'The customer did not get this refund. Check the sale before you try again.',
+        receiptTitle: 'Refund receipt',
+      },
+    },
+  },
+};

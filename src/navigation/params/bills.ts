@@ -1,6 +1,7 @@
 export type BillsParams = {
-  PayBill: { line?: string } | undefined;
+  /** With `line`, the screen shows that bill. `amountCents` and `unitId` come from a saved bill. */
+  PayBill: { line?: string; amountCents?: number | null; unitId?: string | null } | undefined;
   ScanBill: undefined;
-  BillPaymentDetail: { billPaymentId: string };
+  BillPaymentDetail: { billPaymentId: string; isRecovered?: boolean };
   Bills: { tab?: 'saved' | 'history' } | undefined;
 };

@@ -1,5 +1,6 @@
 export type WithdrawalsParams = {
   Withdraw: undefined;
-  WithdrawalDetail: { withdrawalId: string };
+  WithdrawalDetail: { withdrawalId: string; isRecovered?: boolean };
   WithdrawalHistory: undefined;
+  SaleRefundDetail: { saleRefundId: string; isRecovered?: boolean };
 };

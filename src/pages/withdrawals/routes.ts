@@ -1,3 +1,7 @@
 import type { RouteDefinition } from '@/navigation/types';
 
-export const withdrawalsRoutes: RouteDefinition[] = [];
+import { SaleRefundDetailScreen } from './SaleRefundDetailScreen';
+
+export const withdrawalsRoutes: RouteDefinition[] = [
+  { name: 'SaleRefundDetail', component: SaleRefundDetailScreen, access: 'viewFinances' },
+];

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PayoutSender } from '@/hooks/useSendPayout';
+
+import { Amount, Button, Sheet } from '../ui';
+import { ConfirmPayoutButton } from './ConfirmPayoutButton';
+
+interface PayoutConfirmationSheetProps {
+  title: string;
+  amountCents: number;
+  sender: PayoutSender;
+  onConfirm: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function PayoutConfirmationSheet({
+  title,
+  amountCents,
+  sender,
+  onConfirm,
+  onClose,
+  children,
+}: PayoutConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  function closeUnlessSending(): void {
+    if (sender.isSending) return;
+    sender.clearError();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={title}
+      onClose={closeUnlessSending}
+      footer={
+        <>
+          <ConfirmPayoutButton sender={sender} onPress={onConfirm} />
+          <Button
+            variant="ghost"
+            label={t('common.actions.back')}
+            isDisabled={sender.isSending}
+            onPress={closeUnlessSending}
+          />
+        </>
+      }
+    >
+      <Amount cents={amountCents} size="display" isAlwaysVisible />
+      {children}
+      {sender.identitySheet}
+    </Sheet>
+  );
+}

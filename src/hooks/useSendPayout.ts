@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { DomainError, PayoutKind } from '@vintem/domain';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+
+import { hasErrorCode } from '@/lib/hasErrorCode';
+import type { ReservedPayout } from '@/lib/payoutResultRoute';
+import { usePlatform } from '@/platform/PlatformContext';
+import { convertToDomainError } from '@/services/core/errors';
+import { getPayoutDocument } from '@/services/payouts';
+
+import { useCompany } from './useCompany';
+import { useIdentityConfirmation } from './useIdentityConfirmation';
+import { useLiveQuery } from './useLiveQuery';
+import { usePayoutKeyStore } from './usePayoutKeyStore';
+
+/** Calls the operation. It resolves to null if the user cancels a further step, such as the e-mail code. */
+type SendRequest = (idempotencyKey: string) => Promise<object | null>;
+
+export interface PayoutSender {
+  /** Stores the idempotency key, confirms the user's identity for `reason`, and calls `sendRequest`. Never rejects. */
+  sendPayout(reason: string, sendRequest: SendRequest): Promise<void>;
+  isSending: boolean;
+  error: DomainError | null;
+  clearError(): void;
+  /** Render it in the screen, or among the children of the sheet that starts the action. */
+  identitySheet: ReactElement | null;
+}
+
+/**
+ * Sends at most one payout for as long as the caller is mounted. `onReserved` must show its result. It is called after
+ * a reply, and also when the payout of an unanswered attempt appears, including one made before a restart.
+ */
+export function useSendPayout(kind: PayoutKind, onReserved: (payout: ReservedPayout) => void): PayoutSender {
+  const { haptics } = usePlatform();
+  const { company } = useCompany();
+  const isFocused = useIsFocused();
+  const keyStore = usePayoutKeyStore(kind);
+  const { confirmIdentity, identitySheet } = useIdentityConfirmation();
+  const [idempotencyKey, setIdempotencyKey] = useState<string | null>(null);
+  const [status, setStatus] = useState<'idle' | 'sending' | 'accepted' | 'conflict'>('idle');
+  const [error, setError] = useState<DomainError | null>(null);
+  // State changes only on the next render, which a second tap can precede.
+  const isLockedRef = useRef(false);
+  const payoutQuery = useLiveQuery(idempotencyKey ? getPayoutDocument(company.id, kind, idempotencyKey) : null);
+
+  useEffect(() => {
+    void keyStore.readKey().then((storedKey) => setIdempotencyKey((currentKey) => currentKey ?? storedKey));
+  }, [keyStore]);
+
+  const isReserved = status === 'idle' ? Boolean(payoutQuery.data) : status !== 'sending';
+  const reportPayout = useEffectEvent((payoutId: string) =>
+    onReserved({ payoutId, isRecovered: status !== 'accepted' }),
+  );
+
+  useEffect(() => {
+    if (isReserved && isFocused && idempotencyKey !== null) reportPayout(idempotencyKey);
+  }, [idempotencyKey, isFocused, isReserved]);
+
+  async function sendPayout(reason: string, sendRequest: SendRequest): Promise<void> {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setStatus('sending');
+    setError(null);
+
+    try {
+      const requestKey = idempotencyKey ?? (await keyStore.acquireKey());
+      setIdempotencyKey(requestKey);
+      if ((await confirmIdentity(reason)) && (await sendRequest(requestKey)) !== null) return setStatus('accepted');
+    } catch (sendError) {
+      if (hasErrorCode(sendError, 'idempotencyConflict')) return setStatus('conflict');
+      haptics.playFeedback('error');
+      setError(convertToDomainError(sendError));
+    }
+    isLockedRef.current = false;
+    setStatus('idle');
+  }
+
+  return { sendPayout, isSending: status !== 'idle', error, clearError: () => setError(null), identitySheet };
+}
