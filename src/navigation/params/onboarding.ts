@@ -1,5 +1,6 @@
 export type OnboardingParams = {
+  /** `companyId` resubmits the current company after its rejection. */
   Onboarding: { companyId?: string } | undefined;
   CompanyReview: undefined;
-  InvitationOffer: undefined;
+  InvitationOffer: { invitationId: string } | undefined;
 };

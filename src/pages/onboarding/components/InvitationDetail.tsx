@@ -1,0 +1,99 @@
+import type { InvitationOffer } from '@vintem/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, ConfirmSheet, IconCircle, ListRow, RowGroup, Screen, Text } from '@/components/ui';
+import { WriteButton } from '@/components/WriteButton';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOperation } from '@/hooks/useOperation';
+import { usePendingInvitations } from '@/hooks/usePendingInvitations';
+import { useSession } from '@/hooks/useSession';
+import { hasErrorCode } from '@/lib/hasErrorCode';
+import { showToast } from '@/store/toast';
+
+export function InvitationDetail({ invitation }: { invitation: InvitationOffer }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const { switchCompany } = useSession();
+  const invitationsQuery = usePendingInvitations();
+  const [isConfirmingDecline, setIsConfirmingDecline] = useState(false);
+  const { companyId, tradeName, role, unitNames } = invitation;
+  const request = { companyId, invitationId: invitation.id };
+
+  const acceptance = useOperation('acceptInvitation', {
+    onSuccess() {
+      showToast(t('onboarding.invitation.accepted'));
+      switchCompany(companyId);
+      void invitationsQuery.refetch();
+    },
+  });
+  const refusal = useOperation('declineInvitation', {
+    onSuccess() {
+      showToast(t('onboarding.invitation.declined'));
+      setIsConfirmingDecline(false);
+      if (invitationsQuery.data?.length === 1) navigation.goBack();
+      void invitationsQuery.refetch();
+    },
+  });
+  const isAccepting = acceptance.isPending || acceptance.isSuccess;
+  // A revoked invitation no longer exists.
+  const acceptanceError = hasErrorCode(acceptance.error, 'notFound') ? 'invitationExpired' : acceptance.error;
+
+  return (
+    <Screen
+      header="close"
+      background="surface"
+      footer={
+        <>
+          {acceptanceError && <Banner tone="negative" message={getErrorMessage(acceptanceError)} />}
+          <WriteButton
+            label={t('onboarding.invitation.accept')}
+            isLoading={isAccepting}
+            onPress={() => acceptance.mutate(request)}
+          />
+          <Button
+            variant="ghost"
+            label={t('onboarding.invitation.decline')}
+            isDisabled={isOffline || isAccepting}
+            onPress={() => setIsConfirmingDecline(true)}
+          />
+        </>
+      }
+    >
+      <IconCircle icon="mail-open-outline" size="large" />
+      <View className="gap-2.5 pb-2.5">
+        <Text role="heading" variant="title">
+          {t('onboarding.invitation.title', { company: tradeName })}
+        </Text>
+        <Text tone="secondary">{t('onboarding.invitation.subtitle')}</Text>
+      </View>
+      <RowGroup>
+        <ListRow
+          leading={<IconCircle icon="person-outline" />}
+          title={t(`common.roles.${role}`)}
+          subtitle={t(`onboarding.invitation.roles.${role}`)}
+        />
+        <ListRow
+          leading={<IconCircle icon="storefront-outline" />}
+          title={role === 'owner' ? t('common.allUnits') : t('settings.units.count', { count: unitNames.length })}
+          subtitle={role === 'owner' ? undefined : unitNames.join(', ')}
+        />
+      </RowGroup>
+      <ConfirmSheet
+        isOpen={isConfirmingDecline}
+        onClose={() => setIsConfirmingDecline(false)}
+        title={t('onboarding.invitation.declineTitle')}
+        message={t('onboarding.invitation.declineMessage')}
+        confirmLabel={t('onboarding.invitation.declineConfirm')}
+        isDestructive
+        isLoading={refusal.isPending}
+        error={refusal.error && getErrorMessage(refusal.error)}
+        onConfirm={() => refusal.mutate(request)}
+      />
+    </Screen>
+  );
+}
