@@ -28,6 +28,11 @@ export function getWeekday(date: string): number {
   return parseLocalDate(date).getDay();
 }
 
+/** Returns the Monday on or before date. */
+export function getWeekStart(date: string): string {
+  return addCalendarDays(date, -((getWeekday(date) + 6) % 7));
+}
+
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }

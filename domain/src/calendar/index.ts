@@ -7,6 +7,7 @@ export {
   formatBrazilianDate,
   getMonth,
   getWeekday,
+  getWeekStart,
   isCalendarDate,
 } from './calendarDate';
 export { getMonthRange, listDates, splitRangeByMonth, type DateRange } from './dateRange';

@@ -10,6 +10,8 @@ test.each([
   ['thisMonth', '2027-01-01', '2027-01-03'],
   ['lastMonth', '2026-12-01', '2026-12-31'],
   ['thisYear', '2027-01-01', '2027-01-03'],
+  ['last12Weeks', '2026-10-12', '2027-01-03'],
+  ['last12Months', '2026-02-01', '2027-01-03'],
 ] as const)('resolves %s on 2027-01-03', (preset, from, to) => {
   expect(resolvePeriod(preset, '2027-01-03')).toEqual({ from, to });
 });

@@ -1,6 +1,22 @@
-import { addCalendarDays, addCalendarMonths, getMonth, getMonthRange, type DateRange } from '@vintem/domain';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  getMonth,
+  getMonthRange,
+  getWeekStart,
+  type DateRange,
+} from '@vintem/domain';
 
-export type PeriodPreset = 'today' | 'yesterday' | 'last7Days' | 'last30Days' | 'thisMonth' | 'lastMonth' | 'thisYear';
+export type PeriodPreset =
+  | 'today'
+  | 'yesterday'
+  | 'last7Days'
+  | 'last30Days'
+  | 'thisMonth'
+  | 'lastMonth'
+  | 'thisYear'
+  | 'last12Weeks'
+  | 'last12Months';
 
 /** A preset stays relative to the current date; a range is fixed. */
 export type Period = PeriodPreset | DateRange;
@@ -22,6 +38,10 @@ export function resolvePeriod(period: Period, today: string): DateRange {
       return getMonthRange(addCalendarMonths(getMonth(today), -1));
     case 'thisYear':
       return { from: `${today.slice(0, 4)}-01-01`, to: today };
+    case 'last12Weeks':
+      return { from: addCalendarDays(getWeekStart(today), -11 * 7), to: today };
+    case 'last12Months':
+      return { from: `${addCalendarMonths(getMonth(today), -11)}-01`, to: today };
     default:
       return period;
   }

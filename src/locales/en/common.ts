@@ -71,6 +71,8 @@ export const common: typeof ptBR = {
     thisMonth: 'This month',
     lastMonth: 'Last month',
     thisYear: 'This year',
+    last12Weeks: 'Last 12 weeks',
+    last12Months: 'Last 12 months',
     custom: 'Choose dates',
     chooseRange: 'Tap the first and the last day',
     rangeTooLong: 'Choose a period of up to {{maxDayCount}} days',

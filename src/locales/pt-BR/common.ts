@@ -69,6 +69,8 @@ export const common = {
     thisMonth: 'Este mês',
     lastMonth: 'Mês passado',
     thisYear: 'Este ano',
+    last12Weeks: 'Últimas 12 semanas',
+    last12Months: 'Últimos 12 meses',
     custom: 'Escolher datas',
     chooseRange: 'Toque no primeiro e no último dia',
     rangeTooLong: 'Escolha um período de até {{maxDayCount}} dias',
