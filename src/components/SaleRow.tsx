@@ -12,6 +12,14 @@ import { MethodIcon } from './MethodIcon';
 import { SALE_STATUS_STYLES, SaleStatusBadge } from './SaleStatusBadge';
 import { Amount, ListRow } from './ui';
 
+/** Leaves room for the card's last digits after a long device or unit name. */
+const MAX_ORIGIN_LENGTH = 24;
+
+function truncateOrigin(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_ORIGIN_LENGTH ? `${characters.slice(0, MAX_ORIGIN_LENGTH).join('').trim()}…` : name;
+}
+
 interface SaleRowProps {
   sale: Sale;
   /** For a row that has no day header above it. */
@@ -31,7 +39,7 @@ export function SaleRow({ sale, hasDate = false }: SaleRowProps): ReactElement {
     devices.find((device) => device.id === sale.deviceId)?.label ?? units.find((unit) => unit.id === sale.unitId)?.name;
   const subtitle = joinTextParts([
     hasDate ? formatRelativeDateTime(sale.occurredAt) : formatTime(sale.occurredAt),
-    dueDate ? t('sales.row.due', { date: formatRelativeDay(dueDate) }) : origin,
+    dueDate ? t('sales.row.due', { date: formatRelativeDay(dueDate) }) : origin && truncateOrigin(origin),
     sale.cardLast4 && t('sales.row.cardLast4', { digits: sale.cardLast4 }),
   ]);
 

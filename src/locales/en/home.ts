@@ -4,6 +4,7 @@ export const home: typeof ptBR = {
   header: {
     picker: '{{company}}, {{unit}}. Change unit or company',
     switchCompany: 'Switch company',
+    companies: 'My companies',
     hideAmounts: 'Hide amounts',
     showAmounts: 'Show amounts',
     alerts: 'Alerts',

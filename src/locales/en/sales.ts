@@ -61,6 +61,7 @@ export const sales: typeof ptBR = {
     net: 'You receive',
     netReceived: 'You received',
     netWithheld: 'Net withheld',
+    feeReturned: 'The fee is not charged on this sale.',
     share: 'Your share of the sale',
   },
   installments: {
@@ -114,6 +115,7 @@ export const sales: typeof ptBR = {
     chargeAgain: 'Charge again',
     refund: 'Refund sale',
     refundHint: 'Returns the full amount to the customer',
+    refundWindowClosed: 'The time to refund has passed',
     copyId: 'Copy sale ID',
   },
 };

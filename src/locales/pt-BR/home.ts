@@ -2,6 +2,7 @@ export const home = {
   header: {
     picker: '{{company}}, {{unit}}. Trocar de unidade ou empresa',
     switchCompany: 'Trocar de empresa',
+    companies: 'Minhas empresas',
     hideAmounts: 'Ocultar valores',
     showAmounts: 'Mostrar valores',
     alerts: 'Alertas',

@@ -58,6 +58,7 @@ export const sales = {
     net: 'Você recebe',
     netReceived: 'Você recebeu',
     netWithheld: 'Líquido retido',
+    feeReturned: 'A taxa não é cobrada nesta venda.',
     share: 'Parte da venda que fica com você',
   },
   installments: {
@@ -111,6 +112,7 @@ export const sales = {
     chargeAgain: 'Cobrar de novo',
     refund: 'Estornar venda',
     refundHint: 'Devolve o valor inteiro ao cliente',
+    refundWindowClosed: 'O prazo para estornar já passou',
     copyId: 'Copiar ID da venda',
   },
 };

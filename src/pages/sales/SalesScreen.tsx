@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { SalesExportButton } from '@/components/SalesExportButton';
 import { IconButton, Screen } from '@/components/ui';
 
 import { SaleFilterBar } from './components/SaleFilterBar';
@@ -12,7 +13,7 @@ import { useSalesList } from './hooks/useSalesList';
 export function SalesScreen(): ReactElement {
   const { t } = useTranslation();
   const filtersState = useSaleFilters();
-  const { selection, filters, updateSelection } = filtersState;
+  const { selection, filters, isSearchInvalid, updateSelection } = filtersState;
   const salesQuery = useSalesList(filters);
   const isSearchOpen = selection.searchText !== null;
 
@@ -23,6 +24,7 @@ export function SalesScreen(): ReactElement {
       isScrollable={false}
       headerActions={
         <>
+          <SalesExportButton filters={filters} isDisabled={isSearchInvalid || !salesQuery.data?.length} />
           <IconButton
             icon={isSearchOpen ? 'close' : 'search-outline'}
             label={t(isSearchOpen ? 'sales.search.close' : 'common.actions.search')}

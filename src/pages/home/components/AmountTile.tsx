@@ -20,7 +20,7 @@ export function AmountTile({ title, content, hasError, onPress }: AmountTileProp
   const isLoading = content === undefined && !hasError && !isOffline;
 
   return (
-    <Card onPress={onPress} className={isLargeText ? undefined : 'flex-1'}>
+    <Card onPress={onPress} className={isLargeText ? 'basis-full' : 'grow basis-[150px]'}>
       <Text variant="caption" tone="secondary">
         {title}
       </Text>

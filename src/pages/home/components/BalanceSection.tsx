@@ -1,10 +1,9 @@
 import { countCalendarDays } from '@vintem/domain';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, useFormatAmount, useIsLargeText } from '@/components/ui';
+import { Banner, useFormatAmount } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -20,7 +19,6 @@ export function BalanceSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatAmount = useFormatAmount();
-  const isLargeText = useIsLargeText();
   const { company, memberScope, selectedUnit } = useCompany();
   const balancesQuery = useLiveQuery(getBalancesQuery(memberScope));
   const overview = balancesQuery.data && buildBalanceOverview(balancesQuery.data, selectedUnit?.id ?? null);
@@ -34,7 +32,7 @@ export function BalanceSection(): ReactElement {
 
   return (
     <>
-      <View className={clsx('gap-2.5', !isLargeText && 'flex-row')}>
+      <View className="flex-row flex-wrap gap-2.5">
         <AmountTile
           title={t('home.balance.title')}
           content={

@@ -2,15 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Logo, Text } from '@/components/ui';
+import { Button, Icon, Logo, Text } from '@/components/ui';
 import { UnitPickerSheet } from '@/components/UnitPickerSheet';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
+import { useSession } from '@/hooks/useSession';
 
 export function CompanyPicker(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { user } = useSession();
   const { company, selectedUnit } = useCompany();
   const [isOpen, setIsOpen] = useState(false);
   const unitName = selectedUnit?.name ?? t('common.allUnits');
+
+  function openCompanies(): void {
+    setIsOpen(false);
+    navigation.navigate('Companies');
+  }
 
   return (
     <>
@@ -33,7 +42,18 @@ export function CompanyPicker(): ReactElement {
           </View>
         </View>
       </Pressable>
-      <UnitPickerSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <UnitPickerSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <Button
+            variant="secondary"
+            icon="storefront-outline"
+            label={t(user.companyIds.length > 1 ? 'home.header.switchCompany' : 'home.header.companies')}
+            onPress={openCompanies}
+          />
+        }
+      />
     </>
   );
 }

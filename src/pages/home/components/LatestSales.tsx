@@ -15,15 +15,14 @@ export function LatestSales({ query }: { query: LiveResult<Sale[]> }): ReactElem
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
+  // Empty params reset the tab's filters.
+  const openSales = (): void => navigation.popTo('Tabs', { screen: 'Sales', params: {} });
 
   return (
     <>
       <SectionHeader
         title={t('home.latestSales.title')}
-        action={{
-          label: t('common.actions.seeAll'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Sales', params: {} }),
-        }}
+        action={query.data?.length === 0 ? undefined : { label: t('common.actions.seeAll'), onPress: openSales }}
       />
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />} empty={<LatestSalesEmptyState />}>
         {(sales) => (

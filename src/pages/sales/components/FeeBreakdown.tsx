@@ -2,7 +2,7 @@ import { type Receivable, type SaleFee } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, DetailCard, DetailRow, ProgressBar } from '@/components/ui';
+import { Amount, DetailCard, DetailRow, ProgressBar, Text } from '@/components/ui';
 import { formatFeeRule } from '@/lib/formatFeeRule';
 
 interface FeeBreakdownProps {
@@ -31,6 +31,11 @@ export function FeeBreakdown({ grossCents, fee, receivables }: FeeBreakdownProps
         label={isWithheld ? t('sales.fees.netWithheld') : netLabel}
         value={<Amount cents={fee.netCents} size="heading" tone={isWithheld ? 'secondary' : 'positive'} />}
       />
+      {isWithheld && fee.feeCents > 0 && (
+        <Text variant="caption" tone="secondary">
+          {t('sales.fees.feeReturned')}
+        </Text>
+      )}
     </DetailCard>
   );
 }

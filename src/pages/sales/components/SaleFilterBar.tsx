@@ -11,7 +11,10 @@ import type { SaleFiltersState } from '../hooks/useSaleFilters';
 
 export function SaleFilterBar({ filtersState }: { filtersState: SaleFiltersState }): ReactElement {
   const { t } = useTranslation();
-  const { selection, filters, updateSelection } = filtersState;
+  const { selection, filters, hasPresetDevice, updateSelection } = filtersState;
+  const deviceChip = (
+    <DeviceFilterChip value={filters.deviceId} onChange={(deviceId) => updateSelection({ deviceId })} />
+  );
 
   return (
     <>
@@ -25,6 +28,8 @@ export function SaleFilterBar({ filtersState }: { filtersState: SaleFiltersState
         />
       )}
       <ChipBar>
+        {/* At the end of the bar, a preset filter would be off screen. */}
+        {hasPresetDevice && deviceChip}
         <PeriodChip
           value={selection.period}
           onChange={(period) => updateSelection({ period })}
@@ -39,7 +44,7 @@ export function SaleFilterBar({ filtersState }: { filtersState: SaleFiltersState
           onChange={(status) => updateSelection({ status })}
         />
         <UnitFilterChip />
-        <DeviceFilterChip value={filters.deviceId} onChange={(deviceId) => updateSelection({ deviceId })} />
+        {!hasPresetDevice && deviceChip}
       </ChipBar>
     </>
   );

@@ -1,23 +1,23 @@
 import type { Sale } from '@vintem/domain';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SaleReceiptButton } from '@/components/SaleReceiptButton';
-import { Button, useIsLargeText } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useSaleStatus } from '@/hooks/useSaleStatus';
+
+import { useSaleFinances } from '../hooks/useSaleFinances';
 
 export function SaleFooter({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { company } = useCompany();
   const status = useSaleStatus(sale);
-  const isLargeText = useIsLargeText();
+  const { isRefundInProgress } = useSaleFinances(sale);
 
-  const className = isLargeText ? undefined : 'flex-auto';
   const isActive = company.status === 'active';
 
   function chargeAgain(): void {
@@ -29,30 +29,30 @@ export function SaleFooter({ sale }: { sale: Sale }): ReactElement {
   }
 
   return (
-    <View className={clsx('gap-2.5', !isLargeText && 'flex-row')}>
+    <View className="flex-row flex-wrap gap-2.5">
       {isActive && (
         <Button
           variant="secondary"
           label={t('sales.newCharge')}
           onPress={() => navigation.navigate('NewCharge')}
-          className={className}
+          className="max-w-full grow"
         />
       )}
       {status === 'pending' && (
         <Button
           label={t('sales.actions.openCharge')}
           onPress={() => navigation.navigate('Charge', { saleId: sale.id })}
-          className={className}
+          className="max-w-full grow"
         />
       )}
       {isActive && (status === 'expired' || status === 'refused') && (
         <Button
           label={t(status === 'expired' ? 'sales.actions.chargeAgain' : 'sales.actions.chargeByPix')}
           onPress={chargeAgain}
-          className={className}
+          className="max-w-full grow"
         />
       )}
-      <SaleReceiptButton sale={sale} className={className} />
+      {!isRefundInProgress && <SaleReceiptButton sale={sale} className="max-w-full grow" />}
     </View>
   );
 }

@@ -1,15 +1,22 @@
-import type { Sale } from '@vintem/domain';
+import { getRefundError, type Sale } from '@vintem/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RefundSaleSheet } from '@/components/RefundSaleSheet';
 import { IconButton, IconCircle, ListRow, RowGroup, Sheet } from '@/components/ui';
+import { useCompany } from '@/hooks/useCompany';
+import { useNow } from '@/hooks/useNow';
 import { usePlatform } from '@/platform/PlatformContext';
 import { showToast } from '@/store/toast';
 
 export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = usePlatform();
+  const { company, can } = useCompany();
+  const refundError = getRefundError(sale, useNow(millisecondsInMinute));
   const [openSheet, setOpenSheet] = useState<'menu' | 'refund' | null>(null);
+  const hasRefund = can('sendPayout') && company.status === 'active' && refundError !== 'saleNotRefundable';
 
   async function copySaleId(): Promise<void> {
     setOpenSheet(null);
@@ -22,6 +29,16 @@ export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
       <IconButton icon="ellipsis-horizontal" label={t('sales.actions.more')} onPress={() => setOpenSheet('menu')} />
       <Sheet isOpen={openSheet === 'menu'} onClose={() => setOpenSheet(null)} title={t('sales.actions.more')}>
         <RowGroup>
+          {hasRefund && (
+            <ListRow
+              leading={<IconCircle icon="arrow-undo-outline" tone={refundError ? 'neutral' : 'negative'} />}
+              title={t('sales.actions.refund')}
+              titleTone="negative"
+              subtitle={t(refundError ? 'sales.actions.refundWindowClosed' : 'sales.actions.refundHint')}
+              isDisabled={refundError !== null}
+              onPress={() => setOpenSheet('refund')}
+            />
+          )}
           <ListRow
             leading={<IconCircle icon="copy-outline" />}
             title={t('sales.actions.copyId')}
@@ -30,6 +47,7 @@ export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
           />
         </RowGroup>
       </Sheet>
+      <RefundSaleSheet sale={sale} isOpen={openSheet === 'refund'} onClose={() => setOpenSheet(null)} />
     </>
   );
 }

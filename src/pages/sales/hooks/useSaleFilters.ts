@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { parseSaleSearch, type PaymentMethod, type SaleStatus } from '@vintem/domain';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { resolvePeriod, type Period } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
@@ -28,6 +28,8 @@ export interface SaleFiltersState {
   selection: Selection;
   filters: Required<SaleFilters>;
   hasFilters: boolean;
+  /** The list can open with a device already selected. */
+  hasPresetDevice: boolean;
   /** The search text is neither an amount nor a number. */
   isSearchInvalid: boolean;
   updateSelection(changes: Partial<Selection>): void;
@@ -41,7 +43,7 @@ function buildSelection(params: SalesTabParams): Selection {
 /** Opening the tab with params replaces the selection. */
 export function useSaleFilters(): SaleFiltersState {
   const { params } = useRoute<AppRoute<'Sales'>>();
-  const { member, units, selectedUnit, selectUnit } = useCompany();
+  const { member, devices, units, selectedUnit, selectUnit } = useCompany();
   const operatorDevice = useOperatorDevice();
   const today = useToday();
   const [state, setState] = useState({ params, selection: buildSelection(params) });
@@ -58,6 +60,14 @@ export function useSaleFilters(): SaleFiltersState {
   };
   const hasUnitFilter = selectedUnit !== null && units.length > 1;
 
+  const includeDeviceUnit = useEffectEvent((deviceId: string) => {
+    const device = devices.find(({ id }) => id === deviceId);
+    if (hasUnitFilter && device?.unitId !== selectedUnit.id) selectUnit(null);
+  });
+  useEffect(() => {
+    if (params?.deviceId) includeDeviceUnit(params.deviceId);
+  }, [params]);
+
   function updateSelection(changes: Partial<Selection>): void {
     const isRemembered = member.role === 'operator' && changes.deviceId !== undefined;
     if (isRemembered) operatorDevice.selectDevice(changes.deviceId ?? null);
@@ -70,6 +80,7 @@ export function useSaleFilters(): SaleFiltersState {
     hasFilters: [hasUnitFilter, searchText, filters.range, filters.method, filters.status, filters.deviceId].some(
       Boolean,
     ),
+    hasPresetDevice: member.role === 'operator' || params?.deviceId !== undefined,
     isSearchInvalid: searchText !== '' && filters.searchTerms.length === 0,
     updateSelection,
     clearFilters() {
