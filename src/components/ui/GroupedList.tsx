@@ -91,7 +91,7 @@ export function GroupedList<Item>({
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom: bottomInset }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingTop: 1, paddingBottom: bottomInset }}
         ListHeaderComponent={header ? <View className="gap-3.5 pb-3.5">{header}</View> : null}
         ListEmptyComponent={<View>{empty}</View>}
         ListFooterComponent={
@@ -129,7 +129,8 @@ function Row<Item>({ item, isFirst, isLast, isNew, renderItem }: RowProps<Item>)
       <View
         className={clsx(
           'overflow-hidden border-x border-border bg-surface',
-          isFirst && 'rounded-t-card border-t',
+          // FlashList ignores a one-point change in a row's height, so the top border must not add to it.
+          isFirst && '-mt-px rounded-t-card border-t',
           // Rows overlap by one point, which covers FlashList's rounding of their heights.
           isLast ? 'rounded-b-card border-b' : '-mb-px pb-px',
         )}
