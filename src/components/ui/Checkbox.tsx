@@ -11,6 +11,8 @@ interface CheckboxProps {
   onChange: (isChecked: boolean) => void;
   /** Shows only a round mark, for the `control` slot of a ListRow. */
   isLabelHidden?: boolean;
+  /** Sets a selection apart from a saved state, which is round. */
+  isSquare?: boolean;
   isDisabled?: boolean;
 }
 
@@ -19,6 +21,7 @@ export function Checkbox({
   isChecked,
   onChange,
   isLabelHidden = false,
+  isSquare = !isLabelHidden,
   isDisabled = false,
 }: CheckboxProps): ReactElement {
   const roundIcon = isChecked ? 'checkmark-circle' : 'ellipse-outline';
@@ -37,7 +40,7 @@ export function Checkbox({
         isDisabled && 'opacity-50',
       )}
     >
-      <Icon name={isLabelHidden ? roundIcon : squareIcon} size={24} tone={isChecked ? 'positive' : 'secondary'} />
+      <Icon name={isSquare ? squareIcon : roundIcon} size={24} tone={isChecked ? 'positive' : 'secondary'} />
       {!isLabelHidden && (
         <Text variant="label" weight="regular" className="flex-1">
           {label}

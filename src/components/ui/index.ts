@@ -21,7 +21,7 @@ export { GroupedList } from './GroupedList';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
-export { useIsLargeText } from './layout';
+export { useIsCompactWidth, useIsLargeText } from './layout';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MonthCalendar } from './MonthCalendar';

@@ -7,6 +7,7 @@ export const SCREEN_PADDING = 20;
 
 const RAISED_TAB_CLEARANCE = 28;
 const LARGE_TEXT_FONT_SCALE = 1.3;
+const MIN_REGULAR_WIDTH = 360;
 
 export type BackgroundName = 'background' | 'surface';
 
@@ -30,4 +31,9 @@ export function useBottomInset(): number {
 /** True when side-by-side content should stack because of the phone's text size. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > LARGE_TEXT_FONT_SCALE;
+}
+
+/** True on the smallest phones, where a crowded row should drop its decoration. */
+export function useIsCompactWidth(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }
