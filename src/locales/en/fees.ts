@@ -1,3 +1,35 @@
-import type { fees as ptBR } from '../pt-BR/fees';
+import type { fees as ptBR } from '@/locales/pt-BR/fees';
 
-export const fees: typeof ptBR = {};
+export const fees: typeof ptBR = {
+  title: 'Fees and simulator',
+  tabs: { simulator: 'Simulator', table: 'Table' },
+  empty: {
+    title: 'Your fees come with the approval',
+    message: 'As soon as the company is approved, the table and the simulator appear here.',
+    action: 'Follow the review',
+  },
+  table: {
+    single: 'In full',
+    perSale: 'per sale',
+    installments: 'In installments',
+    onTotal: "on the sale's total",
+    free: 'Free',
+    note: 'If a fee changes, we alert the owners. Past sales do not change.',
+  },
+  simulator: {
+    amountKinds: { gross: 'I will charge', net: 'I want to receive' },
+    amountLabels: { gross: 'Sale amount (R$)', net: 'Amount to receive (R$)' },
+    resultTitles: { gross: 'Charge the customer', net: 'You receive' },
+    rows: { gross: 'The customer pays', net: 'You receive', fee: 'Fee of {{rate}}' },
+    method: 'Payment method',
+    installments: 'Installments',
+    noNet: 'At this amount, the fee takes the whole sale. Try a larger amount.',
+  },
+  schedule: {
+    title: 'When you are paid',
+    ifSoldToday: 'if sold today',
+    single: 'All at once',
+    installment: 'Installment {{number}} of {{total}}',
+    moved: 'next business day',
+  },
+};

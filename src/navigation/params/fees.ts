@@ -1,3 +1,3 @@
 export type FeesParams = {
-  Fees: undefined;
+  Fees: { tab: 'simulator' | 'table' } | undefined;
 };

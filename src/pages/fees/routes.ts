@@ -1,3 +1,6 @@
 import type { RouteDefinition } from '@/navigation/types';
+import { FeesScreen } from './FeesScreen';
 
-export const feesRoutes: RouteDefinition[] = [];
+export const feesRoutes: RouteDefinition[] = [
+  { name: 'Fees', component: FeesScreen, access: 'viewFinances', path: 'fees' },
+];

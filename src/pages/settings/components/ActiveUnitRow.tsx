@@ -1,0 +1,82 @@
+import type { Unit } from '@vintem/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, IconCircle, ListRow, TextLink } from '@/components/ui';
+import { useCompany } from '@/hooks/useCompany';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOperation } from '@/hooks/useOperation';
+import { showToast } from '@/store/toast';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
+import { NameSheet } from './NameSheet';
+
+export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
+  const { t } = useTranslation();
+  const { devices, activeUnits } = useCompany();
+  const isReadOnly = useIsReadOnly();
+  const renameUnit = useOperation('renameUnit');
+  const [isEditing, setIsEditing] = useState(false);
+  const deviceCount = devices.filter((device) => device.unitId === unit.id).length;
+
+  return (
+    <>
+      <ListRow
+        leading={<IconCircle icon="storefront-outline" />}
+        title={unit.name}
+        subtitle={
+          deviceCount === 0 ? t('settings.units.noDevices') : t('settings.units.deviceCount', { count: deviceCount })
+        }
+        hasChevron={!isReadOnly}
+        onPress={isReadOnly ? undefined : () => setIsEditing(true)}
+      />
+      {isEditing && (
+        <NameSheet
+          title={t('settings.units.edit')}
+          label={t('settings.units.name')}
+          hint={t('settings.units.nameHint')}
+          initialName={unit.name}
+          successMessage={t('settings.units.renamed')}
+          onSave={(name) => renameUnit.mutateAsync({ unitId: unit.id, name })}
+          onClose={() => setIsEditing(false)}
+          footer={activeUnits.length > 1 && <ArchiveUnitLink unit={unit} />}
+        />
+      )}
+    </>
+  );
+}
+
+/** The archived unit leaves the list, which unmounts its row and these sheets. */
+function ArchiveUnitLink({ unit }: { unit: Unit }): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const archival = useOperation('setUnitArchived', { onSuccess: () => showToast(t('settings.units.archiveDone')) });
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeSheet(): void {
+    setIsConfirming(false);
+    archival.reset();
+  }
+
+  return (
+    <>
+      <TextLink
+        tone="negative"
+        label={t('settings.units.archive')}
+        isDisabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={closeSheet}
+        title={t('settings.units.archiveTitle', { name: unit.name })}
+        message={t('settings.units.archiveMessage')}
+        confirmLabel={t('settings.units.archiveConfirm')}
+        isDestructive
+        isLoading={archival.isPending}
+        error={archival.error && getErrorMessage(archival.error)}
+        onConfirm={() => archival.mutate({ unitId: unit.id, isArchived: true })}
+      />
+    </>
+  );
+}
