@@ -106,3 +106,14 @@ test('copies the PIX code', async () => {
   await screen.findByText('Copied');
   expect(platform.state.clipboardText).toBe(charge?.code);
 });
+
+test('leaves for Home once the seller discards a typed description', async () => {
+  const company = await createTestCompany(getServer());
+  await renderApp({ user: company.owner, url: NEW_CHARGE_URL });
+  await fireEvent.changeText(await screen.findByLabelText('Description (optional)'), 'Bolo');
+
+  await pressButtons('Back', 'Discard');
+
+  await waitFor(() => expect(screen.queryByText('How much do you want to charge?')).toBeNull());
+  expect(screen.getByText("Today's sales")).toBeOnTheScreen();
+});

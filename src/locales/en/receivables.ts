@@ -6,7 +6,7 @@ export const receivables: typeof ptBR = {
   showList: 'View as a list',
   showCalendar: 'View the calendar',
   forecast: 'Cash forecast',
-  installment: '{{method}} · {{number}} of {{total}}',
+  installment: '{{method}} · {{number}}\u00a0of\u00a0{{total}}',
   plans: { d1: 'D+1', d30: 'D+30' },
   statuses: { scheduled: 'Scheduled', settled: 'Settled', withheld: 'Withheld' },
   filters: { scheduled: 'Scheduled', settled: 'Settled', withheld: 'Withheld' },

@@ -4,7 +4,7 @@ export const receivables = {
   showList: 'Ver em lista',
   showCalendar: 'Ver no calendário',
   forecast: 'Previsão de caixa',
-  installment: '{{method}} · {{number}} de {{total}}',
+  installment: '{{method}} · {{number}}\u00a0de\u00a0{{total}}',
   plans: { d1: 'D+1', d30: 'D+30' },
   statuses: { scheduled: 'Agendado', settled: 'Pago', withheld: 'Retido' },
   filters: { scheduled: 'Agendados', settled: 'Pagos', withheld: 'Retidos' },

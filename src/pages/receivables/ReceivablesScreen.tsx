@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { ReceivablesExportButton } from '@/components/ReceivablesExportButton';
 import { Chip, ChipBar, IconButton, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
 import { UnitFilterChip } from '@/components/UnitFilterChip';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -48,11 +49,14 @@ export function ReceivablesScreen(): ReactElement {
       title={t('receivables.title')}
       isScrollable={false}
       headerActions={
-        <IconButton
-          icon={isList ? 'calendar-outline' : 'list-outline'}
-          label={isList ? t('receivables.showCalendar') : t('receivables.showList')}
-          onPress={() => setIsList(!isList)}
-        />
+        <>
+          <ReceivablesExportButton />
+          <IconButton
+            icon={isList ? 'calendar-outline' : 'list-outline'}
+            label={isList ? t('receivables.showCalendar') : t('receivables.showList')}
+            onPress={() => setIsList(!isList)}
+          />
+        </>
       }
       toolbar={
         <ChipBar>
