@@ -79,7 +79,7 @@ function navigateToSubject(navigation: AppNavigation, { id, content }: Alert): v
     case 'refundFailed':
       return navigation.navigate('SaleDetail', { saleId: content.saleId });
     case 'deviceOffline':
-      return navigation.navigate('Devices', { deviceId: content.deviceId });
+      return navigation.navigate('DeviceDetail', { deviceId: content.deviceId });
     case 'feeChanged':
       return navigation.navigate('FeeChange', { alertId: id });
     case 'withdrawalFailed':

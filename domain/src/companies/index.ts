@@ -3,3 +3,4 @@ export * from './audit';
 export * from './documents';
 export * from './errors';
 export * from './operations';
+export * from './status';

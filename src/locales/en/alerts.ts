@@ -4,7 +4,8 @@ export const alerts: typeof ptBR = {
   title: 'Alerts',
   filters: { all: 'All', unread: 'Unread' },
   markRead: 'Mark as read: {{title}}',
-  markAllRead: 'Mark all as read',
+  unread: 'Unread',
+  markAllRead: 'Mark all read',
   allMarkedRead: 'All alerts were marked as read.',
   empty: {
     title: 'No alerts',

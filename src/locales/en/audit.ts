@@ -1,3 +1,80 @@
 import type { audit as ptBR } from '../pt-BR/audit';
 
-export const audit: typeof ptBR = {};
+export const audit: typeof ptBR = {
+  title: 'Audit log',
+  filters: { person: 'Person', allPeople: 'Everyone', action: 'Action', allActions: 'All actions' },
+  empty: { title: 'No activity yet', message: 'Withdrawals, payments and changes to the company appear here.' },
+  noMatch: { title: 'No activity found', message: 'Try another person or another action.' },
+  actors: { provider: 'Payment service', deletedUser: 'Deleted user', apiKey: 'API key “{{name}}”' },
+  deletedTarget: 'a deleted user',
+  roles: { owner: 'an owner', manager: 'a manager', operator: 'an operator' },
+  categories: {
+    withdrawals: 'Withdrawals',
+    bills: 'Bills',
+    sales: 'Refusals, refunds and cancellations',
+    devices: 'Devices',
+    members: 'Team and invitations',
+    company: 'Company and units',
+    integrations: 'API keys and webhooks',
+    documents: 'Receipts and exports',
+  },
+  actions: {
+    company: {
+      submitted: "submitted the company's registration",
+      approved: "approved the company's registration",
+      rejected: "rejected the company's registration",
+      suspended: "suspended the company's account",
+      renamed: 'renamed the company to {{target}}',
+      feesChanged: "changed the company's fees",
+      pixKeyChanged: "changed the company's PIX key to {{target}}",
+      closed: 'closed the company',
+    },
+    unit: {
+      added: 'added the unit {{target}}',
+      renamed: 'renamed a unit to {{target}}',
+      archived: 'archived the unit {{target}}',
+      restored: 'restored the unit {{target}}',
+    },
+    invitation: {
+      sent: 'invited {{target}} as {{role}}',
+      resent: 'resent the invitation to {{target}}',
+      revoked: 'revoked the invitation to {{target}}',
+    },
+    member: {
+      joined: 'joined the team as {{role}}',
+      updated: 'changed the access of {{target}}, now {{role}}',
+      removed: 'removed {{target}} from the team',
+      left: 'left the team',
+    },
+    device: {
+      added: 'added the device {{target}}',
+      updated: 'renamed or moved the device {{target}}',
+      blocked: 'blocked the device {{target}}',
+      unblocked: 'unblocked the device {{target}}',
+    },
+    sale: {
+      refused: 'refused a sale of {{amount}} on the device {{target}}',
+      refusedWithoutDevice: 'refused a sale of {{amount}}',
+      refundRequested: 'requested the refund of a sale of {{amount}}',
+    },
+    charge: { canceled: 'canceled a charge of {{amount}}' },
+    withdrawal: { requested: 'requested a withdrawal of {{amount}} to {{target}}' },
+    bill: {
+      paymentRequested: 'requested a payment of {{amount}} to {{target}}',
+      saved: 'saved a bill from {{target}}',
+      deleted: 'deleted a saved bill from {{target}}',
+    },
+    apiKey: { created: 'created the API key “{{target}}”', revoked: 'revoked the API key “{{target}}”' },
+    webhook: { added: 'added a webhook to {{target}}', removed: 'removed the webhook to {{target}}' },
+    receipt: { shared: 'shared a receipt of {{amount}}' },
+    closing: { shared: 'shared the daily closing of {{target}}' },
+    export: { created: 'exported {{target}}' },
+  },
+  exports: {
+    statement: 'the statement',
+    sales: 'the sales',
+    receivables: 'the receivables',
+    reports: 'a report',
+    other: 'company data',
+  },
+};

@@ -1,3 +1,66 @@
 import type { members as ptBR } from '../pt-BR/members';
 
-export const members: typeof ptBR = {};
+export const members: typeof ptBR = {
+  title: 'Users and permissions',
+  section: 'Team',
+  count_one: '{{count}} person',
+  count_other: '{{count}} people',
+  self: '{{name}} (you)',
+  alone: {
+    title: 'It is just you for now',
+    message: 'Invite the people you work with. Each signs in with their own password and sees only what you allow.',
+  },
+  role: 'Role',
+  units: 'Units',
+  roleDescriptions: {
+    operator: 'Sees sales, charges and issues receipts. Sees no fees or balance, and cannot withdraw.',
+    manager: 'Also sees fees, the statement and reports, withdraws, pays bills and manages devices.',
+    owner: 'Can do everything, in every unit, including changing the team and the PIX key.',
+  },
+  ownerNotice: 'An owner can withdraw the whole balance and remove you. To confirm, we will e-mail you a code.',
+  invite: {
+    title: 'Invite a person',
+    email: 'E-mail',
+    emailHint: 'They sign in to Vintém with this e-mail. The invitation lasts {{days}} days.',
+    submit: 'Send invitation',
+    sent: 'Invitation sent.',
+  },
+  invitations: {
+    section: 'Invitations',
+    title: 'Invitation',
+    statuses: { pending: 'Waiting', expired: 'Expired' },
+    expiresAt: 'Valid until',
+    expiredAt: 'Expired',
+    resend: 'Resend invitation',
+    resent: 'Invitation resent. It lasts another {{days}} days.',
+    revoke: 'Revoke invitation',
+    revokeTitle: 'Revoke the invitation?',
+    revokeMessage: '{{email}} will no longer be able to join the team with this invitation.',
+    revokeConfirm: 'Yes, revoke',
+    revoked: 'Invitation revoked.',
+  },
+  detail: {
+    title: 'Access',
+    memberSince: 'On the team since {{date}}',
+    save: 'Save access',
+    saved: 'Access updated.',
+    lastOwner: 'You are the only owner. To change your role or leave, make someone else an owner first.',
+    selfDemotion: 'When you save, you lose owner access. Only another owner can give it back.',
+    notFoundTitle: 'This person is not on the team',
+    seeMembers: 'See the team',
+  },
+  remove: {
+    action: 'Remove from the team',
+    title: 'Remove {{name}}?',
+    message: 'They lose access at once. What they have done stays in the history.',
+    confirm: 'Remove',
+    done: 'Person removed from the team.',
+  },
+  leave: {
+    action: 'Leave the team',
+    title: 'Leave the team?',
+    message: 'You lose access to this company at once, and can return only with a new invitation.',
+    confirm: 'Leave',
+    done: 'You left the team.',
+  },
+};

@@ -2,7 +2,8 @@ export const alerts = {
   title: 'Alertas',
   filters: { all: 'Todos', unread: 'Não lidos' },
   markRead: 'Marcar como lido: {{title}}',
-  markAllRead: 'Marcar todos como lidos',
+  unread: 'Não lido',
+  markAllRead: 'Marcar como lidos',
   allMarkedRead: 'Todos os alertas foram marcados como lidos.',
   empty: {
     title: 'Nenhum alerta',

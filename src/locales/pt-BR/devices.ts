@@ -1,1 +1,46 @@
-export const devices = {};
+export const devices = {
+  title: 'Maquininhas',
+  count_one: '{{count}} maquininha',
+  count_other: '{{count}} maquininhas',
+  add: 'Adicionar maquininha',
+  added: 'Maquininha adicionada.',
+  statuses: { active: 'Ativa', offline: 'Sem sinal', blocked: 'Bloqueada' },
+  activeNow: 'ativa agora',
+  neverSeen: 'ainda não conectou',
+  empty: {
+    title: 'Nenhuma maquininha ainda',
+    message: 'Adicione pelo número de série para acompanhar as vendas no cartão em tempo real.',
+  },
+  fields: {
+    serial: 'Número de série',
+    serialHint: 'Fica na etiqueta atrás da maquininha, depois de “S/N”.',
+    label: 'Nome',
+    labelHint: 'Como a equipe chama esta maquininha. Exemplo: Caixa 1.',
+  },
+  detail: {
+    title: 'Maquininha',
+    lastSeen: 'Último sinal',
+    addedOn: 'Adicionada em',
+    seeSales: 'Ver vendas desta maquininha',
+    edit: 'Renomear ou mudar de unidade',
+    rename: 'Renomear',
+    offline: 'Sem sinal há mais de 15 minutos. Veja se ela está ligada e com internet.',
+    blocked: 'Toda venda feita nesta maquininha é recusada.',
+    notFoundTitle: 'Maquininha não encontrada',
+    notFoundMessage: 'Ela pode ter ido para uma unidade que você não acompanha.',
+    seeDevices: 'Ver maquininhas',
+  },
+  edit: {
+    title: 'Editar maquininha',
+    moveNotice: 'As próximas vendas entram na nova unidade. As anteriores ficam onde estão.',
+    saved: 'Maquininha atualizada.',
+  },
+  block: {
+    action: 'Bloquear maquininha',
+    title: 'Bloquear {{label}}?',
+    message: 'Toda venda feita nela será recusada na hora. Você pode desbloquear quando quiser.',
+    confirm: 'Bloquear',
+    done: 'Maquininha bloqueada.',
+  },
+  unblock: { action: 'Desbloquear maquininha', done: 'Maquininha desbloqueada.' },
+};

@@ -1,4 +1,6 @@
 export type DevicesParams = {
-  Devices: { deviceId?: string } | undefined;
+  Devices: undefined;
   AddDevice: undefined;
+  DeviceDetail: { deviceId: string };
+  EditDevice: { deviceId: string };
 };

@@ -2,5 +2,6 @@ export type IntegrationsParams = {
   ApiKeys: undefined;
   NewApiKey: undefined;
   Webhooks: undefined;
+  NewWebhook: undefined;
   WebhookDetail: { endpointId: string };
 };

@@ -1,3 +1,7 @@
 import type { RouteDefinition } from '@/navigation/types';
 
-export const auditRoutes: RouteDefinition[] = [];
+import { AuditLogScreen } from './AuditLogScreen';
+
+export const auditRoutes: RouteDefinition[] = [
+  { name: 'AuditLog', component: AuditLogScreen, access: 'viewAuditLog', path: 'audit-log' },
+];

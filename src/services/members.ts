@@ -1,0 +1,13 @@
+import type { Invitation, Member } from '@vintem/domain';
+
+import { buildQuery, type QuerySource } from './live/sources';
+
+/** Oldest first. */
+export function getMembersQuery(companyId: string): QuerySource<Member> {
+  return buildQuery(companyId, 'members', { orderBy: [['createdAt', 'asc']] });
+}
+
+/** Newest first. */
+export function getInvitationsQuery(companyId: string): QuerySource<Invitation> {
+  return buildQuery(companyId, 'invitations', { orderBy: [['createdAt', 'desc']] });
+}
