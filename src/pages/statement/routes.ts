@@ -1,3 +1,9 @@
 import type { RouteDefinition } from '@/navigation/types';
 
-export const statementRoutes: RouteDefinition[] = [];
+import { StatementEntriesScreen } from './StatementEntriesScreen';
+import { StatementScreen } from './StatementScreen';
+
+export const statementRoutes: RouteDefinition[] = [
+  { name: 'Statement', component: StatementScreen, access: 'viewFinances', path: 'statement' },
+  { name: 'StatementEntries', component: StatementEntriesScreen, access: 'viewFinances' },
+];

@@ -1,0 +1,44 @@
+import { ENTRY_TYPE_BY_KIND, sumBy, type EntryKind, type LedgerCell, type StatementEntry } from '@vintem/domain';
+
+import type { EntryFilters } from '@/services/statement';
+
+type Criteria = Omit<EntryFilters, 'range'>;
+
+export const REVERSAL_KINDS: readonly EntryKind[] = ['refund', 'refundFee', 'reinstatement', 'reinstatementFee'];
+
+/** True if the list leaves out some of its period's entries, so that a running balance would not add up. */
+export function isFiltered({ type, method, deviceId, reconciled }: Criteria): boolean {
+  return [type, method, deviceId, reconciled].some((value) => value !== null);
+}
+
+/** The amount that an entry's row shows. The rows of a list add up to `sumCellAmounts` of its cells. */
+export function getListedCents(
+  entry: Pick<StatementEntry, 'amountCents' | 'availableDeltaCents'>,
+  type: Criteria['type'],
+): number {
+  return type === 'settledReversal' ? entry.availableDeltaCents : entry.amountCents;
+}
+
+function hasType(kind: EntryKind, type: Criteria['type']): boolean {
+  if (type === 'settledReversal') return REVERSAL_KINDS.includes(kind);
+  return type === null || ENTRY_TYPE_BY_KIND[kind] === type;
+}
+
+function selectReconciledPart(cell: LedgerCell, reconciled: boolean): LedgerCell {
+  const { count, amountCents, reconciledCount, reconciledAmountCents } = cell;
+  return reconciled
+    ? { ...cell, count: reconciledCount, amountCents: reconciledAmountCents }
+    : { ...cell, count: count - reconciledCount, amountCents: amountCents - reconciledAmountCents };
+}
+
+/** Returns the cells whose `count` and `amountCents` cover exactly the entries that `getEntriesQuery` selects. */
+export function filterCells(cells: LedgerCell[], { type, method, deviceId, reconciled }: Criteria): LedgerCell[] {
+  return cells
+    .filter((cell) => hasType(cell.kind, type))
+    .filter((cell) => (method === null || cell.method === method) && (deviceId === null || cell.deviceId === deviceId))
+    .map((cell) => (reconciled === null ? cell : selectReconciledPart(cell, reconciled)));
+}
+
+export function sumCellAmounts(cells: LedgerCell[], criteria: Criteria): number {
+  return sumBy(filterCells(cells, criteria), (cell) => getListedCents(cell, criteria.type));
+}
