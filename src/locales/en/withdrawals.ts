@@ -9,9 +9,8 @@ export const withdrawals: typeof ptBR = {
   destination: {
     title: 'Where does the money go?',
     companyKey: 'Company key',
-    otherKey: 'Another key',
-    otherKeyHint: 'CPF, CNPJ, mobile, e-mail or random key',
     useKey: 'Use this key',
+    useCompanyKey: 'Use the company key instead',
   },
   confirmation: {
     title: 'Check before you withdraw',

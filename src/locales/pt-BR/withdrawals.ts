@@ -7,9 +7,8 @@ export const withdrawals = {
   destination: {
     title: 'Para onde vai o dinheiro?',
     companyKey: 'Chave da empresa',
-    otherKey: 'Outra chave',
-    otherKeyHint: 'CPF, CNPJ, celular, e-mail ou chave aleatória',
     useKey: 'Usar esta chave',
+    useCompanyKey: 'Voltar para a chave da empresa',
   },
   confirmation: {
     title: 'Confira antes de sacar',
