@@ -1,9 +1,9 @@
+import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/MenuRow';
 import { SignOutSheet } from '@/components/SignOutSheet';
 import { Button, RowGroup, Screen, SectionHeader, Text } from '@/components/ui';
-import { APP_VERSION } from '@/constants/appVersion';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useSession } from '@/hooks/useSession';
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
         onPress={() => setIsConfirmingSignOut(true)}
       />
       <Text variant="caption" tone="secondary" className="text-center">
-        {t('settings.version', { version: APP_VERSION })}
+        {t('settings.version', { version: Constants.expoConfig?.version })}
       </Text>
       <SignOutSheet
         isOpen={isConfirmingSignOut}

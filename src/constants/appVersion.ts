@@ -1,3 +1,0 @@
-import appConfig from '../../app.json';
-
-export const APP_VERSION = appConfig.expo.version;
