@@ -1,0 +1,26 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Papa from 'papaparse';
+
+import type { RunningApp } from './renderApp';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Opens a filter chip and picks one of its options. */
+export async function chooseFilter(filterName: string, optionName: string | RegExp): Promise<void> {
+  await pressButton(new RegExp(`^${filterName}(:|$)`));
+  await fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+}
+
+/** Picks an option in the open export sheet, and returns the file that is shared. */
+export async function exportFile({ platform }: RunningApp, optionName: RegExp) {
+  await pressButton(optionName);
+  await waitFor(() => expect(platform.records.sharedFiles).toHaveLength(1));
+  await pressButton('Done');
+  return platform.records.sharedFiles.splice(0)[0];
+}
+
+export function parseCsv(text: string): Record<string, string>[] {
+  return Papa.parse<Record<string, string>>(text, { delimiter: ';', header: true, skipEmptyLines: true }).data;
+}
