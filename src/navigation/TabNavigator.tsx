@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { PayoutRecovery } from '@/components/payouts/PayoutRecovery';
 import { TabBar, type TabIconName } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { IsListeningContext } from '@/hooks/useLiveTarget';
@@ -43,26 +44,29 @@ export function TabNavigator({ routes }: { routes: AvailableRoutes['tabRoutes'] 
   ));
 
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
-      screenLayout={({ route, children }) => <TabLayout name={route.name}>{children}</TabLayout>}
-    >
-      {screens.slice(0, CHARGE_TAB_INDEX)}
-      <Tab.Screen
-        name="ChargeTab"
-        options={{ title: t('shell.tabs.ChargeTab') }}
-        listeners={{
-          tabPress(event) {
-            event.preventDefault();
-            navigation.navigate('NewCharge');
-          },
-        }}
+    <>
+      <PayoutRecovery />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} icons={TAB_ICONS} />}
+        screenLayout={({ route, children }) => <TabLayout name={route.name}>{children}</TabLayout>}
       >
-        {() => null}
-      </Tab.Screen>
-      {screens.slice(CHARGE_TAB_INDEX)}
-    </Tab.Navigator>
+        {screens.slice(0, CHARGE_TAB_INDEX)}
+        <Tab.Screen
+          name="ChargeTab"
+          options={{ title: t('shell.tabs.ChargeTab') }}
+          listeners={{
+            tabPress(event) {
+              event.preventDefault();
+              navigation.navigate('NewCharge');
+            },
+          }}
+        >
+          {() => null}
+        </Tab.Screen>
+        {screens.slice(CHARGE_TAB_INDEX)}
+      </Tab.Navigator>
+    </>
   );
 }
 

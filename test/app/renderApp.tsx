@@ -12,6 +12,7 @@ import { CompanyProvider } from '@/components/providers/CompanyProvider';
 import { SessionProvider } from '@/components/providers/SessionProvider';
 import { useAppServices } from '@/hooks/useAppServices';
 import { createSecurePersistence, type Backend } from '@/services/core/backend';
+import { useHomeStore } from '@/store/home';
 import { usePreferencesStore } from '@/store/preferences';
 import { useSelectionStore } from '@/store/selection';
 import { hideToast } from '@/store/toast';
@@ -67,6 +68,7 @@ export async function resetPhone(): Promise<void> {
   await stopApp();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useSelectionStore.setState(useSelectionStore.getInitialState());
+  useHomeStore.setState(useHomeStore.getInitialState());
   await AsyncStorage.clear();
 }
 

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { SubmitButton } from '@/components/SubmitButton';
 import { FormTextField, Screen, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -14,7 +15,6 @@ import type { AppRoute } from '@/navigation/types';
 
 import { AuthHeading } from './components/AuthHeading';
 import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
-import { SubmitButton } from './components/SubmitButton';
 
 const forgotPasswordSchema = z.object({ email: emailSchema });
 

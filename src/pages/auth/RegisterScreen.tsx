@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { SubmitButton } from '@/components/SubmitButton';
 import { FormTextField, Screen, Text, TextLink } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -15,7 +16,6 @@ import { registerWithPassword } from '@/services/auth';
 
 import { AuthHeading } from './components/AuthHeading';
 import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
-import { SubmitButton } from './components/SubmitButton';
 import { useSendSignInCode } from './hooks/useSendSignInCode';
 
 const registerSchema = z.object({ name: nameSchema, email: emailSchema, password: passwordSchema });

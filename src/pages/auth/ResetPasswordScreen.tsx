@@ -9,6 +9,7 @@ import type { z } from 'zod';
 
 import { CodeSentText } from '@/components/CodeSentText';
 import { ResendCodeLink } from '@/components/ResendCodeLink';
+import { SubmitButton } from '@/components/SubmitButton';
 import { CodeInput, FormTextField, Screen, useFieldErrorMessage } from '@/components/ui';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOperation } from '@/hooks/useOperation';
@@ -17,7 +18,6 @@ import type { AppRoute } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 
 import { AuthHeading } from './components/AuthHeading';
-import { SubmitButton } from './components/SubmitButton';
 import { useCodeSignIn } from './hooks/useCodeSignIn';
 
 const resetPasswordSchema = operations.resetPassword.request.pick({ code: true, newPassword: true });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { SubmitButton } from '@/components/SubmitButton';
 import { Button, FormTextField, Logo, Screen, Text, TextLink } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -14,7 +15,6 @@ import { ignoreRecentCodeError } from '@/lib/emailCodeErrors';
 import { signInWithPassword, type Credentials } from '@/services/auth';
 
 import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
-import { SubmitButton } from './components/SubmitButton';
 import { useSendSignInCode } from './hooks/useSendSignInCode';
 
 const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'required') });

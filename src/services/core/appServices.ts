@@ -6,6 +6,7 @@ import { createDatabase, type Database } from '@/services/live/database';
 import { createLiveStore, type LiveStore } from '@/services/live/liveStore';
 import { createStoredCopies, type StoredCopies } from '@/services/live/storedCopies';
 
+import { deleteDrafts } from '../onboarding';
 import type { Backend } from './backend';
 import { createConnection, type Connection } from './connection';
 import { createSessionManager, type SessionManager } from './session';
@@ -40,8 +41,9 @@ export function createAppServices(backend: Backend, platform: Platform): AppServ
     connection,
     liveStore,
     storedCopies,
-    onSessionEnd() {
+    onSessionEnd(userId) {
       queryClient.clear();
+      void deleteDrafts(platform, userId);
       void platform.files.clearExportDirectory();
     },
   });

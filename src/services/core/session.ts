@@ -28,7 +28,7 @@ interface SessionDependencies {
   connection: Connection;
   liveStore: LiveStore;
   storedCopies: StoredCopies;
-  onSessionEnd(): void;
+  onSessionEnd(userId: string): void;
 }
 
 export function createSessionManager(dependencies: SessionDependencies): SessionManager {
@@ -42,7 +42,7 @@ export function createSessionManager(dependencies: SessionDependencies): Session
       liveStore.closeAll();
       storedCopies.erase();
       connection.reportSyncStatus('idle', null);
-      onSessionEnd();
+      onSessionEnd(state.userId);
     }
     if (userId !== null) storedCopies.setUserId(userId);
     store.setState(userId === null ? { status: 'signedOut' } : { status: 'signedIn', userId, isRestored: false }, true);

@@ -10,6 +10,13 @@ import { startSharedServer } from '../../support/startSharedServer';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
+/** Reports of conditions that the tests set up: refused or offline requests, and reduced motion. */
+const EXPECTED_MESSAGES = [
+  /^Failed to load resource|^WebSocket connection/,
+  /@firebase\/firestore.*(WebChannel|Could not reach)/,
+  /\[Reanimated\] Reduced motion setting is enabled/,
+];
+
 interface Fixtures {
   /** The app's texts in the project's language, so that one test serves both languages. */
   t: TFunction;
@@ -33,12 +40,8 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
-      // The browser itself reports each refused or offline request, which tests cause on purpose.
-      const isNetworkReport =
-        /^Failed to load resource|^WebSocket connection|@firebase\/firestore.*(WebChannel|Could not reach)/.test(
-          message.text(),
-        );
-      if (['warning', 'error'].includes(message.type()) && !isNetworkReport) problems.push(message.text());
+      const isExpected = EXPECTED_MESSAGES.some((pattern) => pattern.test(message.text()));
+      if (['warning', 'error'].includes(message.type()) && !isExpected) problems.push(message.text());
     });
     // Metro's reload sockets would restart the app in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
