@@ -9,6 +9,7 @@ import { useAppServices } from '@/hooks/useAppServices';
 import { useOptionalCompany, type CurrentCompany } from '@/hooks/useCompany';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePendingInvitations } from '@/hooks/usePendingInvitations';
+import { useSubmittedDraftCleanup } from '@/hooks/useSubmittedDraftCleanup';
 
 import { StackNavigator } from './StackNavigator';
 
@@ -30,6 +31,7 @@ function SignedInNavigator({ isRestored }: { isRestored: boolean }): ReactElemen
   const isOffline = useIsOffline();
   const [isFirstStack, setIsFirstStack] = useState(true);
   const [hasOfferedInvitation, setHasOfferedInvitation] = useState(false);
+  useSubmittedDraftCleanup();
 
   return (
     <CompanyProvider>

@@ -1,3 +1,4 @@
+import type { User } from '@vintem/domain';
 import { z } from 'zod';
 import { rawPixKeyInputSchema } from '@/lib/pixKeyInput';
 import type { Platform } from '@/platform/types';
@@ -22,6 +23,10 @@ const draftSchema = z.object({
   document: idDocumentSchema.nullable(),
 });
 export type OnboardingDraft = z.output<typeof draftSchema>;
+
+export function isDraftRegistered(draft: OnboardingDraft, user: User): boolean {
+  return !draft.isResubmission && user.companyIds.includes(draft.companyId);
+}
 
 type DraftPlatform = Pick<Platform, 'secureStorage' | 'files'>;
 
@@ -63,6 +68,7 @@ export async function deleteDrafts(
 ): Promise<OnboardingDraft[]> {
   const drafts = await readDrafts(platform, userId);
   const remainingDrafts = drafts.filter((draft) => !shouldDelete(draft));
+  if (remainingDrafts.length === drafts.length) return drafts;
 
   for (const { document } of drafts.filter(shouldDelete)) {
     if (document) await platform.files.deleteFile(document.uri);

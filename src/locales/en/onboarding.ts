@@ -2,7 +2,7 @@ import type { onboarding as ptBR } from '@/locales/pt-BR/onboarding';
 
 export const onboarding: typeof ptBR = {
   accountMenu: 'Your account',
-  privacyLink: 'Read the privacy notice.',
+  privacyNotice: 'Privacy notice',
   earlierAnswer: 'Sent before. If it is right, just continue.',
   draftNotSaved: 'Your answers could not be saved on this phone. Keep the app open until you submit them.',
   signOutMessage: 'Answers that you have not submitted will be erased from this phone.',
@@ -11,7 +11,7 @@ export const onboarding: typeof ptBR = {
     title: "What is your business's CNPJ or CPF?",
     subtitle: 'Self-employed? Use your CPF.',
     correctionLabel: 'Correct the CNPJ or CPF (optional)',
-    purpose: 'We use this number only to verify your business.',
+    purpose: 'Used only to verify your business.',
   },
   names: {
     title: 'What is your business called?',
@@ -22,7 +22,7 @@ export const onboarding: typeof ptBR = {
       cpf: 'As it appears on your ID.',
       unknown: 'As registered with the Receita Federal.',
     },
-    purpose: 'These names identify you to customers.',
+    purpose: 'Customers see these names.',
   },
   pixKey: {
     title: 'Where should your money go?',

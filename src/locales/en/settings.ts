@@ -118,7 +118,6 @@ export const settings: typeof ptBR = {
     confirmTitle: 'Check the new key',
     confirmMessage: "The company's next withdrawals go to this account.",
     holder: 'Holder',
-    type: 'Type',
     confirm: 'Change key',
     reason: 'Confirm the change of PIX key',
     done: 'PIX key updated',

@@ -1,6 +1,6 @@
 export const onboarding = {
   accountMenu: 'Sua conta',
-  privacyLink: 'Veja o aviso de privacidade.',
+  privacyNotice: 'Aviso de privacidade',
   earlierAnswer: 'Enviado antes. Se estiver certo, é só continuar.',
   draftNotSaved: 'Não foi possível guardar suas respostas neste celular. Não feche o app antes de enviar.',
   signOutMessage: 'As respostas que você ainda não enviou serão apagadas deste celular.',
@@ -9,7 +9,7 @@ export const onboarding = {
     title: 'Qual é o CNPJ ou CPF do seu negócio?',
     subtitle: 'Trabalha por conta própria? Use o seu CPF.',
     correctionLabel: 'Corrigir CNPJ ou CPF (opcional)',
-    purpose: 'Usamos esse número só para verificar o seu negócio.',
+    purpose: 'Usamos só para verificar o negócio.',
   },
   names: {
     title: 'Como se chama o seu negócio?',
@@ -20,18 +20,18 @@ export const onboarding = {
       cpf: 'Igual ao que está no seu documento.',
       unknown: 'Igual ao que está na Receita Federal.',
     },
-    purpose: 'Esses nomes identificam você para os clientes.',
+    purpose: 'Os clientes veem esses nomes.',
   },
   pixKey: {
     title: 'Onde você quer receber o seu dinheiro?',
     subtitle: 'Informe a chave Pix da conta bancária do negócio. Os saques vão para ela.',
     correctionLabel: 'Corrigir chave Pix (opcional)',
     useTaxId: 'Usar o meu {{type}}',
-    purpose: 'Sua chave fica guardada com criptografia.',
+    purpose: 'Sua chave fica criptografada.',
   },
   document: {
     title: 'Agora, uma foto do seu documento',
-    subtitle: 'RG, CNH ou CIN de quem responde pelo negócio.',
+    subtitle: 'RG, CNH ou CIN do responsável.',
     tips: {
       sleeve: 'Tire o documento do plástico',
       light: 'Procure um lugar claro, sem reflexo',
@@ -47,13 +47,13 @@ export const onboarding = {
     cameraFailed: 'A câmera não funcionou. Tente de novo ou escolha um arquivo.',
     openSettings: 'Abrir os ajustes do celular',
     previewTitle: 'Está tudo certo?',
-    previewSubtitle: 'Veja se dá para ler o documento e confira seus dados.',
+    previewSubtitle: 'Confira o documento e os seus dados.',
     photo: 'Foto do documento',
     pdf: 'Documento em PDF',
     retake: 'Tirar outra',
     submit: 'Enviar cadastro',
     uploadFailed: 'O envio não terminou. Suas respostas e o documento continuam aqui: tente de novo.',
-    purpose: 'O documento é apagado depois da verificação.',
+    purpose: 'Apagamos a foto após a verificação.',
   },
   review: {
     titles: {

@@ -116,7 +116,6 @@ export const settings = {
     confirmTitle: 'Confira a nova chave',
     confirmMessage: 'Os próximos saques da empresa vão para esta conta.',
     holder: 'Titular',
-    type: 'Tipo',
     confirm: 'Trocar chave',
     reason: 'Confirme a troca da chave Pix',
     done: 'Chave Pix atualizada',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyStatusBadge } from '@/components/CompanyStatusBadge';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { TaxIdRow } from '@/components/TaxIdRow';
 import { Banner, Button, Card, DetailCard, DetailRow, ResultHero, Screen, Timeline } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
@@ -47,12 +48,18 @@ export function CompanyReviewScreen(): ReactElement {
         title={t(`onboarding.review.titles.${status}`)}
         message={t(`onboarding.review.messages.${status}`)}
       />
-      {reason ? <Banner tone="negative" title={t('onboarding.review.reason')} message={reason} /> : null}
+      {reason ? (
+        <Banner
+          tone={status === 'rejected' ? 'negative' : 'warning'}
+          title={t('onboarding.review.reason')}
+          message={reason}
+        />
+      ) : null}
       {(status === 'pending' || status === 'active') && <ReviewTimeline company={company} />}
       <DetailCard>
         <DetailRow label={t('common.status')} value={<CompanyStatusBadge status={status} />} />
         <DetailRow label={t('settings.company.legalName')} value={company.legalName} />
-        <DetailRow label={t('settings.company.taxId')} value={company.taxIdDisplay} />
+        <TaxIdRow display={company.taxIdDisplay} />
         <DetailRow label={t('settings.pixKey.label')} value={company.settlementPixKeyDisplay} />
       </DetailCard>
     </Screen>

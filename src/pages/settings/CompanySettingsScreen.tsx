@@ -1,9 +1,10 @@
-import { getSaoPauloDate } from '@vintem/domain';
+import { getSaoPauloDate, isCompanyReadOnly } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyStatusBadge } from '@/components/CompanyStatusBadge';
 import { CompanyStatusBanner } from '@/components/CompanyStatusBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { TaxIdRow } from '@/components/TaxIdRow';
 import { DetailCard, DetailRow, IconCircle, ListRow, RowGroup, Screen, SectionHeader, TextLink } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
@@ -11,7 +12,6 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useOperation } from '@/hooks/useOperation';
 import { NameSheet } from './components/NameSheet';
 import { SettlementKeyRow } from './components/SettlementKeyRow';
-import { useIsReadOnly } from './hooks/useIsReadOnly';
 
 export function CompanySettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function CompanySettingsScreen(): ReactElement {
 function TradeNameSection(): ReactElement {
   const { t } = useTranslation();
   const { company } = useCompany();
-  const isReadOnly = useIsReadOnly();
+  const isReadOnly = isCompanyReadOnly(company);
   const renameCompany = useOperation('renameCompany');
   const [isEditing, setIsEditing] = useState(false);
 
@@ -77,7 +77,7 @@ function RegistrationSection(): ReactElement {
       <DetailCard>
         <DetailRow label={t('common.status')} value={<CompanyStatusBadge status={company.status} />} />
         <DetailRow label={t('settings.company.legalName')} value={company.legalName} />
-        <DetailRow label={t('settings.company.taxId')} value={company.taxIdDisplay} />
+        <TaxIdRow display={company.taxIdDisplay} />
         <DetailRow
           label={t('settings.company.createdAt')}
           value={formatLongDate(getSaoPauloDate(new Date(company.createdAt)))}
@@ -91,7 +91,7 @@ function SettlementSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { company } = useCompany();
-  const isReadOnly = useIsReadOnly();
+  const isReadOnly = isCompanyReadOnly(company);
   const hasPlan = company.status !== 'pending' && company.status !== 'rejected';
 
   return (

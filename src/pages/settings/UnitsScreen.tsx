@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CompanyStatusBanner } from '@/components/CompanyStatusBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { ReadOnlyGuard } from '@/components/ReadOnlyGuard';
 import { RowGroup, Screen, SectionHeader, Text } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
 import { useCompany } from '@/hooks/useCompany';
@@ -9,16 +9,21 @@ import { useOperation } from '@/hooks/useOperation';
 import { ActiveUnitRow } from './components/ActiveUnitRow';
 import { ArchivedUnitRow } from './components/ArchivedUnitRow';
 import { NameSheet } from './components/NameSheet';
-import { useIsReadOnly } from './hooks/useIsReadOnly';
 
 export function UnitsScreen(): ReactElement {
   const { t } = useTranslation();
   const { units, activeUnits } = useCompany();
-  const isReadOnly = useIsReadOnly();
   const archivedUnits = units.filter((unit) => unit.isArchived);
 
   return (
-    <Screen title={t('settings.units.title')} footer={isReadOnly ? <CompanyStatusBanner /> : <AddUnitButton />}>
+    <Screen
+      title={t('settings.units.title')}
+      footer={
+        <ReadOnlyGuard>
+          <AddUnitButton />
+        </ReadOnlyGuard>
+      }
+    >
       <OfflineBanner />
       <Text tone="secondary">{t('settings.units.intro')}</Text>
       <SectionHeader

@@ -1,6 +1,7 @@
 import { formatPixKey } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TaxIdRow } from '@/components/TaxIdRow';
 import { DetailCard, DetailRow } from '@/components/ui';
 import { parsePixKeyInput } from '@/lib/pixKeyInput';
 import type { StepProps } from './StepLayout';
@@ -11,7 +12,7 @@ export function ApplicationSummary({ draft, rejectedCompany }: Omit<StepProps, '
 
   return (
     <DetailCard>
-      <DetailRow label={t('settings.company.taxId')} value={draft.taxId || rejectedCompany?.taxIdDisplay} />
+      <TaxIdRow display={rejectedCompany && draft.taxId === '' ? rejectedCompany.taxIdDisplay : draft.taxId} />
       <DetailRow label={t('settings.company.legalName')} value={draft.legalName.trim()} />
       <DetailRow label={t('settings.company.tradeName')} value={draft.tradeName.trim()} />
       <DetailRow

@@ -30,7 +30,8 @@ export function DocumentPreview({ document, capture, isDisabled }: DocumentPrevi
             accessible
             aria-label={t('onboarding.document.photo')}
             source={{ uri: document.uri }}
-            resizeMode="contain"
+            // A portrait photo holds the ID in its center, inside the frame guide.
+            resizeMode={document.fileName === null ? 'cover' : 'contain'}
             style={StyleSheet.absoluteFill}
           />
         </View>

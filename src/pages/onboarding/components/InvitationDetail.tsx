@@ -2,11 +2,11 @@ import type { InvitationOffer } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, ConfirmSheet, IconCircle, ListRow, RowGroup, Screen, Text } from '@/components/ui';
+import { ConfirmOperationSheet } from '@/components/ConfirmOperationSheet';
+import { Banner, Button, IconCircle, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOperation } from '@/hooks/useOperation';
 import { usePendingInvitations } from '@/hooks/usePendingInvitations';
 import { useSession } from '@/hooks/useSession';
@@ -17,7 +17,6 @@ export function InvitationDetail({ invitation }: { invitation: InvitationOffer }
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
   const { switchCompany } = useSession();
   const invitationsQuery = usePendingInvitations();
   const [isConfirmingDecline, setIsConfirmingDecline] = useState(false);
@@ -31,17 +30,14 @@ export function InvitationDetail({ invitation }: { invitation: InvitationOffer }
       void invitationsQuery.refetch();
     },
   });
-  const refusal = useOperation('declineInvitation', {
-    onSuccess() {
-      showToast(t('onboarding.invitation.declined'));
-      setIsConfirmingDecline(false);
-      if (invitationsQuery.data?.length === 1) navigation.goBack();
-      void invitationsQuery.refetch();
-    },
-  });
   const isAccepting = acceptance.isPending || acceptance.isSuccess;
   // A revoked invitation no longer exists.
   const acceptanceError = hasErrorCode(acceptance.error, 'notFound') ? 'invitationExpired' : acceptance.error;
+
+  function handleDecline(): void {
+    if (invitationsQuery.data?.length === 1) navigation.goBack();
+    void invitationsQuery.refetch();
+  }
 
   return (
     <Screen
@@ -58,7 +54,7 @@ export function InvitationDetail({ invitation }: { invitation: InvitationOffer }
           <Button
             variant="ghost"
             label={t('onboarding.invitation.decline')}
-            isDisabled={isOffline || isAccepting}
+            isDisabled={isAccepting}
             onPress={() => setIsConfirmingDecline(true)}
           />
         </>
@@ -83,17 +79,18 @@ export function InvitationDetail({ invitation }: { invitation: InvitationOffer }
           subtitle={role === 'owner' ? undefined : unitNames.join(', ')}
         />
       </RowGroup>
-      <ConfirmSheet
-        isOpen={isConfirmingDecline}
-        onClose={() => setIsConfirmingDecline(false)}
-        title={t('onboarding.invitation.declineTitle')}
-        message={t('onboarding.invitation.declineMessage')}
-        confirmLabel={t('onboarding.invitation.declineConfirm')}
-        isDestructive
-        isLoading={refusal.isPending}
-        error={refusal.error && getErrorMessage(refusal.error)}
-        onConfirm={() => refusal.mutate(request)}
-      />
+      {isConfirmingDecline && (
+        <ConfirmOperationSheet
+          operation="declineInvitation"
+          request={request}
+          title={t('onboarding.invitation.declineTitle')}
+          message={t('onboarding.invitation.declineMessage')}
+          confirmLabel={t('onboarding.invitation.declineConfirm')}
+          successMessage={t('onboarding.invitation.declined')}
+          onClose={() => setIsConfirmingDecline(false)}
+          onSuccess={handleDecline}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,8 @@ export function PrivacyNote({ step }: { step: OnboardingStep }): ReactElement {
     <View className="-mb-2.5 mt-auto">
       <Banner
         icon="shield-checkmark-outline"
-        message={`${t(`onboarding.${step}.purpose`)} ${t('onboarding.privacyLink')}`}
+        title={t('onboarding.privacyNotice')}
+        message={t(`onboarding.${step}.purpose`)}
         onPress={() => navigation.navigate('Privacy')}
       />
     </View>

@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { DomainError } from '@vintem/domain';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
 import { useSession } from '@/hooks/useSession';
 import { usePlatform } from '@/platform/PlatformContext';
-import { deleteDrafts, type IdDocument } from '@/services/onboarding';
+import { deleteDrafts, isDraftRegistered, type IdDocument } from '@/services/onboarding';
 import { showToast } from '@/store/toast';
 import { getApplicationSchema } from '../application';
 import type { DraftState } from './useDraft';
@@ -22,6 +23,12 @@ export function useSubmitApplication({ draft, updateDraft }: DraftState): Applic
   const { user, switchCompany } = useSession();
   const submitCompany = useOperation('submitCompany', { timeoutMs: UPLOAD_TIMEOUT_MS });
   const { companyId } = draft;
+  const isRegistered = isDraftRegistered(draft, user);
+
+  // The user's document reports the new company even when the reply is lost.
+  useEffect(() => {
+    if (isRegistered) switchCompany(companyId);
+  }, [companyId, isRegistered, switchCompany]);
 
   async function submitApplication({ uri, contentType }: IdDocument): Promise<void> {
     const base64 = await platform.files.readBase64(uri).catch((cause: unknown) => {
@@ -39,7 +46,6 @@ export function useSubmitApplication({ draft, updateDraft }: DraftState): Applic
       platform.haptics.playFeedback('success');
       showToast(t('onboarding.submitted'));
       if (draft.isResubmission) navigation.popTo('Tabs', { screen: 'Home' });
-      else switchCompany(companyId);
     },
     onError(error) {
       if (error instanceof DomainError && error.param === 'taxId') updateDraft({ step: 'taxId' });

@@ -1,19 +1,16 @@
-import type { Unit } from '@vintem/domain';
+import { isCompanyReadOnly, type Unit } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, IconCircle, ListRow, TextLink } from '@/components/ui';
+import { ConfirmOperationSheet } from '@/components/ConfirmOperationSheet';
+import { IconCircle, ListRow, TextLink } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOperation } from '@/hooks/useOperation';
-import { showToast } from '@/store/toast';
-import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { NameSheet } from './NameSheet';
 
 export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
   const { t } = useTranslation();
-  const { devices, activeUnits } = useCompany();
-  const isReadOnly = useIsReadOnly();
+  const { company, devices, activeUnits } = useCompany();
+  const isReadOnly = isCompanyReadOnly(company);
   const renameUnit = useOperation('renameUnit');
   const [isEditing, setIsEditing] = useState(false);
   const deviceCount = devices.filter((device) => device.unitId === unit.id).length;
@@ -48,35 +45,22 @@ export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
 /** The archived unit leaves the list, which unmounts its row and these sheets. */
 function ArchiveUnitLink({ unit }: { unit: Unit }): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOffline = useIsOffline();
-  const archival = useOperation('setUnitArchived', { onSuccess: () => showToast(t('settings.units.archiveDone')) });
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeSheet(): void {
-    setIsConfirming(false);
-    archival.reset();
-  }
 
   return (
     <>
-      <TextLink
-        tone="negative"
-        label={t('settings.units.archive')}
-        isDisabled={isOffline}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={closeSheet}
-        title={t('settings.units.archiveTitle', { name: unit.name })}
-        message={t('settings.units.archiveMessage')}
-        confirmLabel={t('settings.units.archiveConfirm')}
-        isDestructive
-        isLoading={archival.isPending}
-        error={archival.error && getErrorMessage(archival.error)}
-        onConfirm={() => archival.mutate({ unitId: unit.id, isArchived: true })}
-      />
+      <TextLink tone="negative" label={t('settings.units.archive')} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmOperationSheet
+          operation="setUnitArchived"
+          request={{ unitId: unit.id, isArchived: true }}
+          title={t('settings.units.archiveTitle', { name: unit.name })}
+          message={t('settings.units.archiveMessage')}
+          confirmLabel={t('settings.units.archiveConfirm')}
+          successMessage={t('settings.units.archiveDone')}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { nameSchema } from '@vintem/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Banner, ConfirmSheet, FormTextField, Sheet } from '@/components/ui';
-import { WriteButton } from '@/components/WriteButton';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { setFieldError } from '@/lib/setFieldError';
+import { SubmitButton } from '@/components/SubmitButton';
+import { ConfirmSheet, FormTextField, Sheet } from '@/components/ui';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { showToast } from '@/store/toast';
 
 const nameFormSchema = z.object({ name: nameSchema });
@@ -38,28 +36,20 @@ export function NameSheet({
   footer,
 }: NameSheetProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: initialName } });
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const save = useMutation({
-    mutationFn: (name: string) => onSave(name),
-    onSuccess() {
-      onClose();
+  const submission = useFormSubmission(form, ['name'], async ({ name }) => {
+    if (name !== initialName) {
+      await onSave(name);
       showToast(successMessage);
-    },
-    onError(error) {
-      if (!setFieldError(form.setError, error, ['name'])) form.setError('root', { message: getErrorMessage(error) });
-    },
-  });
-  const submit = form.handleSubmit(({ name }) => {
-    if (name === initialName) onClose();
-    else if (!save.isPending) save.mutate(name);
+    }
+    onClose();
   });
 
   function requestClose(): void {
-    if (save.isPending) return;
+    if (submission.isLoading) return;
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   }
@@ -71,8 +61,7 @@ export function NameSheet({
       title={title}
       footer={
         <>
-          {errors.root?.message ? <Banner tone="negative" message={errors.root.message} /> : null}
-          <WriteButton label={t('common.actions.save')} isLoading={save.isPending} onPress={submit} />
+          <SubmitButton label={t('common.actions.save')} {...submission} />
           {footer}
         </>
       }
@@ -85,7 +74,7 @@ export function NameSheet({
         autoFocus={initialName === ''}
         autoCapitalize="words"
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onPress}
       />
       <ConfirmSheet
         isOpen={isConfirmingDiscard}

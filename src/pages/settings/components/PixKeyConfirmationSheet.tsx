@@ -54,9 +54,8 @@ export function PixKeyConfirmationSheet({ pixKey, holderName, onClose }: PixKeyC
       onConfirm={() => change.mutate()}
     >
       <DetailCard>
-        <DetailRow label={t('settings.changePixKey.holder')} value={holderName} />
-        <DetailRow label={t('settings.changePixKey.type')} value={t(`settings.pixKey.types.${pixKey.type}`)} />
-        <DetailRow label={t('settings.pixKey.label')} value={formatPixKey(pixKey)} />
+        <DetailRow variant="stacked" label={t('settings.changePixKey.holder')} value={holderName} />
+        <DetailRow variant="stacked" label={t(`settings.pixKey.types.${pixKey.type}`)} value={formatPixKey(pixKey)} />
       </DetailCard>
       {identitySheet}
       {actionCodeSheet}
