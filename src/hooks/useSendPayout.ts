@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { DomainError, PayoutKind } from '@vintem/domain';
+import type { PayoutKind } from '@vintem/domain';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
 import { hasErrorCode } from '@/lib/hasErrorCode';
 import type { ReservedPayout } from '@/lib/payoutResultRoute';
 import { usePlatform } from '@/platform/PlatformContext';
-import { convertToDomainError } from '@/services/core/errors';
 import { getPayoutDocument } from '@/services/payouts';
 
 import { useCompany } from './useCompany';
@@ -16,12 +15,18 @@ import { usePayoutKeyStore } from './usePayoutKeyStore';
 /** Calls the operation. It resolves to null if the user cancels a further step, such as the e-mail code. */
 type SendRequest = (idempotencyKey: string) => Promise<object | null>;
 
+export interface PayoutFailure {
+  error: unknown;
+  /** The request may have reached the server. */
+  isResultUnknown: boolean;
+}
+
 export interface PayoutSender {
   /** Stores the idempotency key, confirms the user's identity for `reason`, and calls `sendRequest`. Never rejects. */
   sendPayout(reason: string, sendRequest: SendRequest): Promise<void>;
   isSending: boolean;
-  error: DomainError | null;
-  clearError(): void;
+  failure: PayoutFailure | null;
+  clearFailure(): void;
   /** Render it in the screen, or among the children of the sheet that starts the action. */
   identitySheet: ReactElement | null;
 }
@@ -38,7 +43,7 @@ export function useSendPayout(kind: PayoutKind, onReserved: (payout: ReservedPay
   const { confirmIdentity, identitySheet } = useIdentityConfirmation();
   const [idempotencyKey, setIdempotencyKey] = useState<string | null>(null);
   const [status, setStatus] = useState<'idle' | 'sending' | 'accepted' | 'conflict'>('idle');
-  const [error, setError] = useState<DomainError | null>(null);
+  const [failure, setFailure] = useState<PayoutFailure | null>(null);
   // State changes only on the next render, which a second tap can precede.
   const isLockedRef = useRef(false);
   const payoutQuery = useLiveQuery(idempotencyKey ? getPayoutDocument(company.id, kind, idempotencyKey) : null);
@@ -49,7 +54,7 @@ export function useSendPayout(kind: PayoutKind, onReserved: (payout: ReservedPay
 
   const isReserved = status === 'idle' ? Boolean(payoutQuery.data) : status !== 'sending';
   const reportPayout = useEffectEvent((payoutId: string) =>
-    onReserved({ payoutId, isRecovered: status !== 'accepted' }),
+    onReserved({ payoutId, origin: status === 'accepted' ? 'sent' : 'recovered' }),
   );
 
   useEffect(() => {
@@ -60,20 +65,20 @@ export function useSendPayout(kind: PayoutKind, onReserved: (payout: ReservedPay
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setStatus('sending');
-    setError(null);
+    setFailure(null);
 
     try {
       const requestKey = idempotencyKey ?? (await keyStore.acquireKey());
       setIdempotencyKey(requestKey);
       if ((await confirmIdentity(reason)) && (await sendRequest(requestKey)) !== null) return setStatus('accepted');
-    } catch (sendError) {
-      if (hasErrorCode(sendError, 'idempotencyConflict')) return setStatus('conflict');
+    } catch (error) {
+      if (hasErrorCode(error, 'idempotencyConflict')) return setStatus('conflict');
       haptics.playFeedback('error');
-      setError(convertToDomainError(sendError));
+      setFailure({ error, isResultUnknown: hasErrorCode(error, 'offline', 'timeout', 'internal') });
     }
     isLockedRef.current = false;
     setStatus('idle');
   }
 
-  return { sendPayout, isSending: status !== 'idle', error, clearError: () => setError(null), identitySheet };
+  return { sendPayout, isSending: status !== 'idle', failure, clearFailure: () => setFailure(null), identitySheet };
 }

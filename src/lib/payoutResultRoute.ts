@@ -1,5 +1,6 @@
 import type { PayoutKind } from '@vintem/domain';
 
+import type { PayoutOrigin } from '@/navigation/params/withdrawals';
 import type { StackParams } from '@/navigation/types';
 
 type ResultRouteName = 'WithdrawalDetail' | 'BillPaymentDetail' | 'SaleRefundDetail';
@@ -7,18 +8,17 @@ type ResultRoute = { [Name in ResultRouteName]: [Name, StackParams[Name]] }[Resu
 
 export interface ReservedPayout {
   payoutId: string;
-  /** The payout comes from an attempt whose reply never arrived. */
-  isRecovered: boolean;
+  origin?: PayoutOrigin;
 }
 
 /** Returns the arguments of `navigate` or `replace`. */
-export function getPayoutResultRoute(kind: PayoutKind, { payoutId, isRecovered }: ReservedPayout): ResultRoute {
+export function getPayoutResultRoute(kind: PayoutKind, { payoutId, origin }: ReservedPayout): ResultRoute {
   switch (kind) {
     case 'withdrawal':
-      return ['WithdrawalDetail', { withdrawalId: payoutId, isRecovered }];
+      return ['WithdrawalDetail', { withdrawalId: payoutId, origin }];
     case 'bill':
-      return ['BillPaymentDetail', { billPaymentId: payoutId, isRecovered }];
+      return ['BillPaymentDetail', { billPaymentId: payoutId, origin }];
     case 'refund':
-      return ['SaleRefundDetail', { saleRefundId: payoutId, isRecovered }];
+      return ['SaleRefundDetail', { saleRefundId: payoutId, origin }];
   }
 }

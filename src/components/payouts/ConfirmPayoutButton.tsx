@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/hooks/useCompany';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { PayoutSender } from '@/hooks/useSendPayout';
-import { hasErrorCode } from '@/lib/hasErrorCode';
+import type { PayoutFailure, PayoutSender } from '@/hooks/useSendPayout';
 import { usePlatform } from '@/platform/PlatformContext';
 
 import { CompanyStatusBanner } from '../CompanyStatusBanner';
@@ -31,7 +30,7 @@ export function ConfirmPayoutButton({ sender, onPress, isDisabled }: ConfirmPayo
   if (company.status !== 'active') return <CompanyStatusBanner />;
   return (
     <>
-      {sender.error && <PayoutErrorBanner error={sender.error} />}
+      {sender.failure && <PayoutFailureBanner {...sender.failure} />}
       <WriteButton
         icon={method === 'biometrics' ? 'finger-print' : 'lock-closed-outline'}
         label={method ? t(`withdrawals.payout.confirmWith.${method}`) : t('common.actions.confirm')}
@@ -43,13 +42,11 @@ export function ConfirmPayoutButton({ sender, onPress, isDisabled }: ConfirmPayo
   );
 }
 
-function PayoutErrorBanner({ error }: { error: Error }): ReactElement {
+function PayoutFailureBanner({ error, isResultUnknown }: PayoutFailure): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
 
-  if (!hasErrorCode(error, 'offline', 'timeout', 'internal')) {
-    return <Banner tone="negative" message={getErrorMessage(error)} />;
-  }
+  if (!isResultUnknown) return <Banner tone="negative" message={getErrorMessage(error)} />;
   return (
     <Banner
       tone="warning"

@@ -27,7 +27,7 @@ export function PayoutConfirmationSheet({
 
   function closeUnlessSending(): void {
     if (sender.isSending) return;
-    sender.clearError();
+    sender.clearFailure();
     onClose();
   }
 

@@ -30,7 +30,7 @@ function StoredKeyListener({ kind }: { kind: PayoutKind }): null {
   );
 
   useEffect(() => {
-    if (payoutId !== undefined) navigation.navigate(...getPayoutResultRoute(kind, { payoutId, isRecovered: true }));
+    if (payoutId !== undefined) navigation.navigate(...getPayoutResultRoute(kind, { payoutId, origin: 'recovered' }));
   }, [kind, navigation, payoutId]);
 
   return null;

@@ -10,6 +10,7 @@ import { usePayoutKeyStore } from '@/hooks/usePayoutKeyStore';
 import { usePayoutSourceName } from '@/hooks/usePayoutSourceName';
 import { useShareReceipt } from '@/hooks/useShareReceipt';
 import type { ReceiptRow } from '@/lib/printing/receipt';
+import type { PayoutOrigin } from '@/navigation/params/withdrawals';
 import { usePlatform } from '@/platform/PlatformContext';
 import { getPayoutDocument, type PayoutOfKind } from '@/services/payouts';
 
@@ -31,7 +32,7 @@ interface PayoutRows {
 interface PayoutResultScreenProps<Kind extends PayoutKind> {
   kind: Kind;
   payoutId: string;
-  isRecovered?: boolean;
+  origin?: PayoutOrigin;
   getRows: (payout: PayoutOfKind<Kind>) => PayoutRows;
   /** Follows the receipt button. */
   renderActions: (payout: PayoutOfKind<Kind>) => ReactNode;
@@ -41,7 +42,7 @@ interface PayoutResultScreenProps<Kind extends PayoutKind> {
 export function PayoutResultScreen<Kind extends PayoutKind>({
   kind,
   payoutId,
-  isRecovered = false,
+  origin,
   getRows,
   renderActions,
 }: PayoutResultScreenProps<Kind>): ReactElement {
@@ -50,8 +51,9 @@ export function PayoutResultScreen<Kind extends PayoutKind>({
   const keyStore = usePayoutKeyStore(kind);
   const getSourceName = usePayoutSourceName();
   const payoutQuery = useLiveQuery(getPayoutDocument(company.id, kind, payoutId));
-  // The stored copy may date from before the payout was reserved, so only the server can say that it is missing.
-  const payout = payoutQuery.isLive ? payoutQuery.data : (payoutQuery.data ?? undefined);
+  // The reply can precede the listener, and a stored copy can predate the payout: both read as loading, not as missing.
+  const canBeMissing = origin === undefined && payoutQuery.isLive;
+  const payout = canBeMissing ? payoutQuery.data : (payoutQuery.data ?? undefined);
 
   useEffect(() => {
     void keyStore.releaseKey(payoutId);
@@ -82,7 +84,7 @@ export function PayoutResultScreen<Kind extends PayoutKind>({
       }
     >
       <OfflineBanner updatedAt={payoutQuery.updatedAt} />
-      {isRecovered && <Banner tone="info" message={t('withdrawals.payout.recovered')} />}
+      {origin === 'recovered' && <Banner tone="info" message={t('withdrawals.payout.recovered')} />}
       <QueryBoundary query={{ ...payoutQuery, data: payout }} skeleton={<PayoutResultSkeleton />}>
         {(loadedPayout) => <PayoutResult kind={kind} payout={loadedPayout} rows={getAllRows(loadedPayout)} />}
       </QueryBoundary>

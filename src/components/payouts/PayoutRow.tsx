@@ -37,7 +37,7 @@ export function PayoutRow({ kind, payout, recipient }: PayoutRowProps): ReactEle
           {payout.status !== 'paid' && <PayoutStatusBadge status={payout.status} />}
         </>
       }
-      onPress={() => navigation.navigate(...getPayoutResultRoute(kind, { payoutId: payout.id, isRecovered: false }))}
+      onPress={() => navigation.navigate(...getPayoutResultRoute(kind, { payoutId: payout.id }))}
     />
   );
 }

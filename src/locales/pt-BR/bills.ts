@@ -3,11 +3,11 @@ export const bills = {
   dueDate: 'Vencimento',
   noDueDate: 'Não informado',
   noAmount: 'Sem valor',
-  isDue: 'Vencimento: {{day}}',
-  wasDue: 'Venceu: {{day}}',
+  isDue: 'Vence {{day}}',
+  wasDue: 'Venceu {{day}}',
   dueGroups: { undated: 'Sem vencimento', overdue: 'Vencidas', today: 'Vencem hoje', upcoming: 'A vencer' },
   line: {
-    question: 'Qual conta você quer pagar?',
+    question: 'Qual conta vai pagar?',
     label: 'Linha digitável',
     placeholder: 'Digite ou cole os números',
     hint: 'São os 47 ou 48 números que ficam perto do código de barras.',
@@ -16,7 +16,7 @@ export const bills = {
   },
   scan: {
     open: 'Ler com a câmera',
-    openHint: 'Boleto, conta de consumo ou imposto',
+    openHint: 'Boleto, luz, água ou imposto',
     title: 'Ler boleto',
     hint: 'Aponte para o código de barras ou para a linha de números. A leitura é automática.',
     torchOn: 'Ligar a lanterna',

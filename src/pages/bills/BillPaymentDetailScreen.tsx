@@ -13,13 +13,13 @@ export function BillPaymentDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatLongDate } = useDateFormat();
-  const { billPaymentId, isRecovered } = useRoute<AppRoute<'BillPaymentDetail'>>().params;
+  const { billPaymentId, origin } = useRoute<AppRoute<'BillPaymentDetail'>>().params;
 
   return (
     <PayoutResultScreen
       kind="bill"
       payoutId={billPaymentId}
-      isRecovered={isRecovered}
+      origin={origin}
       getRows={({ payee, dueDate, barcode }) => ({
         details: [
           { label: t('withdrawals.recipient'), value: payee },

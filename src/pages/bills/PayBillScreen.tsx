@@ -21,7 +21,7 @@ export function PayBillScreen(): ReactElement {
 
   function showLineStep(): void {
     if (sender.isSending) return;
-    sender.clearError();
+    sender.clearFailure();
     navigation.replaceParams({});
   }
 

@@ -10,13 +10,13 @@ import type { AppRoute } from '@/navigation/types';
 export function SaleRefundDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { saleRefundId, isRecovered } = useRoute<AppRoute<'SaleRefundDetail'>>().params;
+  const { saleRefundId, origin } = useRoute<AppRoute<'SaleRefundDetail'>>().params;
 
   return (
     <PayoutResultScreen
       kind="refund"
       payoutId={saleRefundId}
-      isRecovered={isRecovered}
+      origin={origin}
       getRows={({ saleId }) => ({ details: [], references: [{ label: t('receipts.sale.id'), value: saleId }] })}
       renderActions={({ saleId }) => (
         <Button

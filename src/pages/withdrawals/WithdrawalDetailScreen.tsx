@@ -10,13 +10,13 @@ import type { AppRoute } from '@/navigation/types';
 export function WithdrawalDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { withdrawalId, isRecovered } = useRoute<AppRoute<'WithdrawalDetail'>>().params;
+  const { withdrawalId, origin } = useRoute<AppRoute<'WithdrawalDetail'>>().params;
 
   return (
     <PayoutResultScreen
       kind="withdrawal"
       payoutId={withdrawalId}
-      isRecovered={isRecovered}
+      origin={origin}
       getRows={({ holderName, pixKeyDisplay }) => ({
         details: [
           { label: t('withdrawals.recipient'), value: holderName },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PayoutHistory } from '@/components/payouts/PayoutHistory';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { EmptyState, IconButton, Screen } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function WithdrawalHistoryScreen(): ReactElement {
@@ -15,7 +15,7 @@ export function WithdrawalHistoryScreen(): ReactElement {
   return (
     <Screen
       title={t('withdrawals.history.title')}
-      headerActions={<Button variant="pill" icon="arrow-up" label={t('withdrawals.title')} onPress={openWithdraw} />}
+      headerActions={<IconButton icon="add" tone="primary" label={t('withdrawals.title')} onPress={openWithdraw} />}
       isScrollable={false}
     >
       <PayoutHistory

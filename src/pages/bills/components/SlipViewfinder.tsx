@@ -24,8 +24,8 @@ export function SlipViewfinder({ isPaused, ...scannerProps }: SlipViewfinderProp
         <View className="h-44 justify-center border-y-2 border-accent px-5">
           <View className="h-0.5 rounded-full bg-accent/70" />
         </View>
-        <View className="min-h-28 grow basis-0 bg-black/60 px-6 py-5">
-          <Text tone="onSummary" weight="medium" maxFontSizeMultiplier={1.3} className="text-center">
+        <View className="grow basis-0 bg-black/60">
+          <Text tone="onSummary" weight="medium" maxFontSizeMultiplier={1.3} className="px-6 py-4 text-center">
             {t('bills.scan.hint')}
           </Text>
         </View>

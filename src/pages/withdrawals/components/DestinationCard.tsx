@@ -2,7 +2,7 @@ import { formatPixKey } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconCircle, ListRow, RowGroup, TextLink } from '@/components/ui';
+import { IconCircle, ListRow, RowGroup, Text, TextLink } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
 
 import type { Destination } from '../hooks/useWithdrawalForm';
@@ -30,7 +30,11 @@ export function DestinationCard({ destination, onChange }: DestinationCardProps)
         <ListRow
           leading={<IconCircle icon="pix" />}
           title={destination?.holderName ?? t('withdrawals.destination.companyKey')}
-          subtitle={destination ? formatPixKey(destination.pixKey) : company.settlementPixKeyDisplay}
+          subtitle={
+            <Text variant="caption" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+              {destination ? formatPixKey(destination.pixKey) : company.settlementPixKeyDisplay}
+            </Text>
+          }
           control={<TextLink label={t('common.actions.change')} onPress={() => setIsOpen(true)} />}
         />
       </RowGroup>

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { CONFIRM, createFundedCompany, PAYOUT_TEST_TIMEOUT_MS, pressButton, pressButtons } from '../app/payoutActions';
+import { renderApp } from '../app/renderApp';
+import { setUpAppTests } from '../app/setUpAppTests';
+
+const { getServer } = setUpAppTests();
+jest.setTimeout(PAYOUT_TEST_TIMEOUT_MS);
+
+test('6. Failed withdrawal', async () => {
+  const company = await createFundedCompany(getServer());
+  await getServer().provider.queueBehavior(company.id, 'payout', { payoutStatus: 'failed' });
+  await renderApp({ user: company.owner });
+
+  await pressButtons('Withdraw', '4', '0', '00', 'Continue', CONFIRM);
+
+  expect(await screen.findByText('The withdrawal failed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send receipt' })).toBeNull();
+  await pressButton('Close');
+  expect(await screen.findByRole('button', { name: /Available.*R\$ 100,00/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Withdrawal of R\$ 40,00 failed/ })).toBeOnTheScreen();
+  await pressButton(/^Alerts/);
+  await screen.findByRole('heading', { name: 'Alerts' });
+  expect(await screen.findByText('Withdrawal of R$ 40,00 failed')).toBeOnTheScreen();
+  expect(await company.getAvailableCents()).toBe(10_000);
+  expect(await company.verifyLedger()).toEqual([]);
+});
