@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { App, type AppProps } from '@/App';
 import { createSecurePersistence } from '@/services/core/backend';
+import { storeLastActiveTime } from '@/services/core/sessionLock';
 
 import { createEmulatorBackend } from './app/createEmulatorBackend';
 import { createPreviewPlatform } from './app/platform/createPreviewPlatform';
@@ -17,10 +18,14 @@ const CUSTOM_TOKEN_KEY = 'preview.customToken';
 
 async function createPreviewProps(): Promise<AppProps> {
   const backend = createEmulatorBackend(EMULATOR_HOST, browserLocalPersistence);
+  const platform = createPreviewPlatform();
   const customToken = localStorage.getItem(CUSTOM_TOKEN_KEY);
   localStorage.removeItem(CUSTOM_TOKEN_KEY);
-  if (customToken !== null) await signInWithCustomToken(backend.auth, customToken);
-  return { platform: createPreviewPlatform(), backend };
+  if (customToken !== null) {
+    await signInWithCustomToken(backend.auth, customToken);
+    await storeLastActiveTime(platform.secureStorage);
+  }
+  return { platform, backend };
 }
 
 async function createPhoneProps(): Promise<AppProps> {

@@ -8,6 +8,8 @@ export interface Session {
   switchCompany(companyId: string): void;
   /** Wraps an operation that revokes the current token and returns a new one, such as `changePassword`. */
   renewSession(requestSession: () => Promise<{ customToken: string }>): Promise<void>;
+  /** Wraps an operation that revokes the current token, such as `deleteAccount`, and signs out after it. */
+  endSession(revokeSession: () => Promise<unknown>): Promise<void>;
 }
 
 export const SessionContext = createContext<Session | null>(null);

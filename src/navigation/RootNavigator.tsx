@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { CompanyProvider } from '@/components/providers/CompanyProvider';
 import { SessionProvider } from '@/components/providers/SessionProvider';
+import { SessionLockGate } from '@/components/sessionLock/SessionLockGate';
 import { StartupScreen } from '@/components/StartupScreen';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useOptionalCompany, type CurrentCompany } from '@/hooks/useCompany';
@@ -19,8 +20,9 @@ export function RootNavigator(): ReactElement {
   if (sessionState.status !== 'signedIn') return <StackNavigator audience="signedOut" />;
   return (
     <SessionProvider key={sessionState.userId} userId={sessionState.userId}>
-      {/* Whatever must cover every signed-in screen, such as the session lock, wraps this element. */}
-      <SignedInNavigator isRestored={sessionState.isRestored} />
+      <SessionLockGate>
+        <SignedInNavigator isRestored={sessionState.isRestored} />
+      </SessionLockGate>
     </SessionProvider>
   );
 }

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { useAppServices } from '@/hooks/useAppServices';
 
 import { buildLinking } from './linking';
 import { getAvailableRoutes, type Audience } from './routes';
@@ -39,12 +40,13 @@ export function StackNavigator({
   onReady,
   onInvitationOffered,
 }: StackNavigatorProps): ReactElement {
+  const { deepLinks } = useAppServices();
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
   const rootRouteName = getRootRouteName(audience);
   const routes = useMemo(() => getAvailableRoutes(audience), [audience]);
-  const linking = useMemo(() => buildLinking(routes, rootRouteName), [rootRouteName, routes]);
+  const linking = useMemo(() => buildLinking(routes, rootRouteName, deepLinks), [deepLinks, rootRouteName, routes]);
   const [startState] = useState(
     initialState ?? (shouldOpenLaunchLink ? undefined : { routes: [{ name: rootRouteName }] }),
   );

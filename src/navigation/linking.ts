@@ -6,6 +6,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 
+import type { DeepLinks } from '@/services/core/deepLinks';
+
 import type { AvailableRoutes } from './routes';
 import type { RouteDefinition } from './types';
 
@@ -21,11 +23,14 @@ function buildScreenConfig(routes: RouteDefinition[]): Record<string, Pick<Route
 export function buildLinking(
   { tabRoutes, stackRoutes }: AvailableRoutes,
   rootRouteName: string,
+  deepLinks: DeepLinks,
 ): LinkingOptions<LinkParams> {
   const routes = [...tabRoutes, ...stackRoutes];
 
   return {
     prefixes: ['vintem://'],
+    getInitialURL: deepLinks.getInitialUrl,
+    subscribe: deepLinks.subscribe,
     config: {
       initialRouteName: rootRouteName,
       screens: { Tabs: { screens: buildScreenConfig(tabRoutes) }, ...buildScreenConfig(stackRoutes) },

@@ -67,6 +67,6 @@ export interface RouteDefinition {
   path?: string;
   /** Converts and validates link params. A query param that is not listed here is dropped. */
   parse?: Record<string, (value: string) => unknown>;
-  /** For stack routes only. */
-  options?: NativeStackNavigationOptions;
+  /** For stack routes only. A modal `presentation` would appear above the session lock. */
+  options?: Omit<NativeStackNavigationOptions, 'presentation'>;
 }

@@ -46,7 +46,9 @@ export async function createPasswordToken(
       return user.getIdToken();
     });
   } catch (error) {
-    throw hasErrorCode(error, 'invalidCredentials') ? new DomainError('wrongPassword', { cause: error }) : error;
+    throw hasErrorCode(error, 'invalidCredentials')
+      ? new DomainError('wrongPassword', { param: 'password', cause: error })
+      : error;
   } finally {
     await signOut(backend.passwordAuth);
   }

@@ -13,6 +13,7 @@ import { SessionProvider } from '@/components/providers/SessionProvider';
 import { useAppServices } from '@/hooks/useAppServices';
 import { createSecurePersistence, type Backend } from '@/services/core/backend';
 import { useHomeStore } from '@/store/home';
+import { storeLastActiveTime } from '@/services/core/sessionLock';
 import { usePreferencesStore } from '@/store/preferences';
 import { useSelectionStore } from '@/store/selection';
 import { hideToast } from '@/store/toast';
@@ -67,8 +68,8 @@ async function stopApp(): Promise<void> {
 export async function resetPhone(): Promise<void> {
   await stopApp();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
-  useSelectionStore.setState(useSelectionStore.getInitialState());
   useHomeStore.setState(useHomeStore.getInitialState());
+  useSelectionStore.setState(useSelectionStore.getInitialState());
   await AsyncStorage.clear();
 }
 
@@ -76,7 +77,10 @@ export async function resetPhone(): Promise<void> {
 export async function renderApp(options: RenderAppOptions = {}): Promise<RunningApp> {
   const { platform = createTestPlatform(), user, url, ports, content } = options;
   const backend = createEmulatorBackend(LOOPBACK, createSecurePersistence(platform.secureStorage), ports);
-  if (user) await signInWithCustomToken(backend.auth, user.customToken);
+  if (user) {
+    await signInWithCustomToken(backend.auth, user.customToken);
+    await storeLastActiveTime(platform.secureStorage);
+  }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url ?? null);
 
   await render(

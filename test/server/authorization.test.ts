@@ -48,6 +48,7 @@ const REQUIRED_LEVEL_BY_OPERATION: Record<OperationName, AccessLevel> = {
   updateDevice: 'manager',
   setDeviceBlocked: 'manager',
 
+  getCompanyOpenItems: 'owner',
   closeCompany: 'owner',
   renameCompany: 'owner',
   changeSettlementPixKey: 'owner',

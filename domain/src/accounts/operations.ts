@@ -87,6 +87,12 @@ export const accountOperations = {
     request: z.object({}),
     response: z.array(openItemsSchema),
   },
+  getCompanyOpenItems: {
+    callable: 'manageAccount',
+    access: 'manageCompany',
+    request: z.object({}),
+    response: openItemsSchema,
+  },
   closeCompany: {
     callable: 'manageAccount',
     access: 'manageCompany',

@@ -6,6 +6,7 @@ import { changePassword } from './changePassword';
 import { closeCompany } from './closeCompany';
 import { deleteAccount } from './deleteAccount';
 import { exportPersonalData } from './exportPersonalData';
+import { getCompanyOpenItems } from './openItems';
 import { resetPassword, sendPasswordResetCode } from './passwordReset';
 import { signOutEverywhere } from './sessions';
 import { sendSignInCode, verifySignInCode } from './signIn';
@@ -21,6 +22,7 @@ export const accountHandlers = {
   signOutEverywhere,
   exportPersonalData,
   listSolelyOwnedCompanies,
+  getCompanyOpenItems,
   closeCompany,
   deleteAccount,
 } satisfies Partial<Handlers>;

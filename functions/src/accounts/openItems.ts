@@ -1,8 +1,14 @@
 import { openPayoutStatuses, sumBy, type CompanyOpenItems } from '@vintem/domain';
+import type { Handler } from '../callables/handler';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/references';
 import { runAggregations } from '../monitoring/aggregations';
 import { COLLECTION_BY_PAYOUT_KIND } from '../payouts/payoutReferences';
+
+export const getCompanyOpenItems: Handler<'getCompanyOpenItems'> = async (context) => {
+  const { id: companyId, tradeName } = context.company;
+  return { companyId, tradeName, ...(await getOpenItems(context, companyId)) };
+};
 
 /** Read as of one instant, so money that moves from one figure to another is not missed by both. */
 export function getOpenItems(

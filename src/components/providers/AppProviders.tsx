@@ -20,6 +20,8 @@ import type { Backend } from '@/services/core/backend';
 import { usePreferencesStore } from '@/store/preferences';
 import { useSelectionStore } from '@/store/selection';
 
+import { LockOverlayProvider } from './LockOverlayProvider';
+
 interface AppProvidersProps {
   backend: Backend;
   platform: Platform;
@@ -47,8 +49,10 @@ export function AppProviders({ backend, platform, children }: AppProvidersProps)
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <StatusBar style="auto" />
-                  <ErrorBoundary>{children}</ErrorBoundary>
-                  <ToastHost />
+                  <LockOverlayProvider>
+                    <ErrorBoundary>{children}</ErrorBoundary>
+                    <ToastHost />
+                  </LockOverlayProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
@@ -67,6 +71,7 @@ function useRunningServices(backend: Backend, platform: Platform): AppServices {
     void platform.files.clearExportDirectory();
     const startup = Promise.all([
       services.storedCopies.load(),
+      services.sessionLock.load(),
       usePreferencesStore.persist.rehydrate(),
       useSelectionStore.persist.rehydrate(),
     ]).then(services.start);

@@ -40,6 +40,7 @@ export function SessionProvider({ userId, children }: SessionProviderProps): Rea
             user,
             signOut: sessionManager.signOut,
             renewSession: sessionManager.renew,
+            endSession: sessionManager.end,
             switchCompany: (companyId) => storeSelectedCompany(userId, companyId),
           }
         : null,

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { BackHandler, Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { BackgroundContext } from './layout';
+import { OverlayHost, useHasOverlay } from './OverlayHost';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
@@ -31,52 +32,61 @@ interface SheetProps {
 export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasOverlay = useHasOverlay();
 
   if (!isOpen) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <BackgroundContext value="surface">
-        <View className="flex-1 bg-black/50" onAccessibilityEscape={onClose}>
-          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
-            <View
-              aria-hidden
-              className="grow"
-              style={{ minHeight: insets.top + BACKDROP_MIN_HEIGHT }}
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={onClose}
-            />
-            <SlideIn offsetY={80} style={{ flexShrink: 1 }}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={hasOverlay ? t('common.appName') : title}
+      onRequestClose={hasOverlay ? BackHandler.exitApp : onClose}
+    >
+      <OverlayHost>
+        <BackgroundContext value="surface">
+          <View className="flex-1 bg-black/50" onAccessibilityEscape={onClose}>
+            <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
               <View
-                className="shrink rounded-t-sheet bg-surface"
-                style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
-              >
-                <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-                  <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    iconSize={22}
-                    variant="plain"
-                    tone="secondary"
-                    label={t('common.actions.close')}
-                    onPress={onClose}
-                  />
-                </View>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-3.5 px-5 pb-2"
+                aria-hidden
+                className="grow"
+                style={{ minHeight: insets.top + BACKDROP_MIN_HEIGHT }}
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={onClose}
+              />
+              <SlideIn offsetY={80} style={{ flexShrink: 1 }}>
+                <View
+                  className="shrink rounded-t-sheet bg-surface"
+                  style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
                 >
-                  {children}
-                </ScrollView>
-                {footer ? <View className="gap-2.5 px-5 pt-2">{footer}</View> : null}
-              </View>
-            </SlideIn>
-          </KeyboardAvoidingView>
-          <ToastHost />
-        </View>
-      </BackgroundContext>
+                  <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
+                    <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      iconSize={22}
+                      variant="plain"
+                      tone="secondary"
+                      label={t('common.actions.close')}
+                      onPress={onClose}
+                    />
+                  </View>
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    className="grow-0"
+                    contentContainerClassName="gap-3.5 px-5 pb-2"
+                  >
+                    {children}
+                  </ScrollView>
+                  {footer ? <View className="gap-2.5 px-5 pt-2">{footer}</View> : null}
+                </View>
+              </SlideIn>
+            </KeyboardAvoidingView>
+            <ToastHost />
+          </View>
+        </BackgroundContext>
+      </OverlayHost>
     </Modal>
   );
 }

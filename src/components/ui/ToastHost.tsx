@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, registerToastHost, useToastStore } from '@/store/toast';
 
 import { Icon } from './Icon';
+import { useHasOverlay } from './OverlayHost';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
@@ -15,17 +16,18 @@ export function ToastHost(): ReactElement | null {
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const hasOverlay = useHasOverlay();
 
   useEffect(() => registerToastHost(hostId), [hostId]);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || hasOverlay) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [hasOverlay, toast]);
 
-  if (!toast) return null;
+  if (!toast || hasOverlay) return null;
   return (
     <View className="pointer-events-none absolute left-5 right-5" style={{ top: insets.top + 8 }}>
       <SlideIn key={toast.message} offsetY={-16}>

@@ -26,6 +26,7 @@ export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MonthCalendar } from './MonthCalendar';
 export { OptionList, type Option } from './OptionList';
+export { OverlayContext, OverlayHost } from './OverlayHost';
 export { resolvePeriod, type Period, type PeriodPreset } from './period';
 export { PeriodChip } from './PeriodChip';
 export { ProgressBar } from './ProgressBar';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeSentText } from '@/components/CodeSentText';
+import { PageHeading } from '@/components/PageHeading';
 import { ResendCodeLink } from '@/components/ResendCodeLink';
 import { CodeInput, Screen } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
@@ -11,7 +12,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useOperation } from '@/hooks/useOperation';
 import type { AppRoute } from '@/navigation/types';
 
-import { AuthHeading } from './components/AuthHeading';
 import { useCodeSignIn } from './hooks/useCodeSignIn';
 import { useSendSignInCode } from './hooks/useSendSignInCode';
 
@@ -26,9 +26,9 @@ export function EmailCodeScreen(): ReactElement {
 
   return (
     <Screen background="surface" footer={<WriteButton {...codeEntry.buttonProps} />}>
-      <AuthHeading icon="mail-unread-outline" title={t('auth.code.title')}>
+      <PageHeading icon="mail-unread-outline" title={t('auth.code.title')}>
         <CodeSentText email={email} />
-      </AuthHeading>
+      </PageHeading>
       <CodeInput key={codeEntry.inputKey} {...codeEntry.inputProps} />
       <ResendCodeLink onResend={() => sendSignInCode().then(codeEntry.reset)} />
     </Screen>

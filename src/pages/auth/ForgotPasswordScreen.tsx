@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { SubmitButton } from '@/components/SubmitButton';
+import { PageHeading } from '@/components/PageHeading';
 import { FormTextField, Screen, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOperation } from '@/hooks/useOperation';
 import type { AppRoute } from '@/navigation/types';
 
-import { AuthHeading } from './components/AuthHeading';
 import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
 
 const forgotPasswordSchema = z.object({ email: emailSchema });
@@ -44,9 +44,9 @@ export function ForgotPasswordScreen(): ReactElement {
         />
       }
     >
-      <AuthHeading icon="key-outline" title={t('auth.forgotPassword.title')}>
+      <PageHeading icon="key-outline" title={t('auth.forgotPassword.title')}>
         <Text tone="secondary">{t('auth.forgotPassword.subtitle')}</Text>
-      </AuthHeading>
+      </PageHeading>
       <FormTextField
         control={form.control}
         name="email"

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { SubmitButton } from '@/components/SubmitButton';
+import { PageHeading } from '@/components/PageHeading';
 import { FormTextField, Screen, Text, TextLink } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppServices } from '@/hooks/useAppServices';
@@ -14,7 +15,6 @@ import { ignoreRecentCodeError } from '@/lib/emailCodeErrors';
 import { hasErrorCode } from '@/lib/hasErrorCode';
 import { registerWithPassword } from '@/services/auth';
 
-import { AuthHeading } from './components/AuthHeading';
 import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
 import { useSendSignInCode } from './hooks/useSendSignInCode';
 
@@ -53,9 +53,9 @@ export function RegisterScreen(): ReactElement {
         />
       }
     >
-      <AuthHeading icon="person-add-outline" title={t('auth.register.title')}>
+      <PageHeading icon="person-add-outline" title={t('auth.register.title')}>
         <Text tone="secondary">{t('auth.register.subtitle')}</Text>
-      </AuthHeading>
+      </PageHeading>
       <FormTextField
         control={form.control}
         name="name"

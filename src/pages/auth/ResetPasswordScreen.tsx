@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { CodeSentText } from '@/components/CodeSentText';
+import { PageHeading } from '@/components/PageHeading';
 import { ResendCodeLink } from '@/components/ResendCodeLink';
 import { SubmitButton } from '@/components/SubmitButton';
 import { CodeInput, FormTextField, Screen, useFieldErrorMessage } from '@/components/ui';
@@ -17,7 +18,6 @@ import { isCodeRefusal } from '@/lib/emailCodeErrors';
 import type { AppRoute } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 
-import { AuthHeading } from './components/AuthHeading';
 import { useCodeSignIn } from './hooks/useCodeSignIn';
 
 const resetPasswordSchema = operations.resetPassword.request.pick({ code: true, newPassword: true });
@@ -66,9 +66,9 @@ export function ResetPasswordScreen(): ReactElement {
         />
       }
     >
-      <AuthHeading icon="mail-unread-outline" title={t('auth.resetPassword.title')}>
+      <PageHeading icon="mail-unread-outline" title={t('auth.resetPassword.title')}>
         <CodeSentText email={email} lead={t('auth.resetPassword.sentTo')} />
-      </AuthHeading>
+      </PageHeading>
       <CodeInput
         key={codeInputKey}
         label={t('shell.code.label')}

@@ -9,18 +9,22 @@ import { createStoredCopies, type StoredCopies } from '@/services/live/storedCop
 import { deleteDrafts } from '../onboarding';
 import type { Backend } from './backend';
 import { createConnection, type Connection } from './connection';
+import { createDeepLinks, type DeepLinks } from './deepLinks';
 import { createSessionManager, type SessionManager } from './session';
+import { createSessionLock, type SessionLock } from './sessionLock';
 
 /** The state of one running app. None of it is module state. */
 export interface AppServices {
   backend: Backend;
   connection: Connection;
   database: Database;
+  deepLinks: DeepLinks;
   liveStore: LiveStore;
   queryClient: QueryClient;
   session: SessionManager;
+  sessionLock: SessionLock;
   storedCopies: StoredCopies;
-  /** Call after `storedCopies.load()`. Returns the stop function. */
+  /** Call after `storedCopies.load()` and `sessionLock.load()`. Returns the stop function. */
   start(): () => void;
 }
 
@@ -47,6 +51,8 @@ export function createAppServices(backend: Backend, platform: Platform): AppServ
       void platform.files.clearExportDirectory();
     },
   });
+  const sessionLock = createSessionLock(platform.secureStorage, session.store);
+  const deepLinks = createDeepLinks(sessionLock);
 
   function saveNow(): void {
     liveStore.saveAll();
@@ -55,6 +61,8 @@ export function createAppServices(backend: Backend, platform: Platform): AppServ
 
   function start(): () => void {
     const stopConnection = connection.start();
+    const stopSessionLock = sessionLock.start();
+    const stopDeepLinks = deepLinks.start();
     const stopSession = session.start();
     const appStateSubscription = AppState.addEventListener('change', (status) =>
       status === 'active' ? connection.reconnect() : saveNow(),
@@ -63,6 +71,8 @@ export function createAppServices(backend: Backend, platform: Platform): AppServ
     return () => {
       appStateSubscription.remove();
       stopSession();
+      stopDeepLinks();
+      stopSessionLock();
       stopConnection();
       saveNow();
       liveStore.closeAll();
@@ -70,5 +80,16 @@ export function createAppServices(backend: Backend, platform: Platform): AppServ
     };
   }
 
-  return { backend, connection, database, liveStore, queryClient, session, storedCopies, start };
+  return {
+    backend,
+    connection,
+    database,
+    deepLinks,
+    liveStore,
+    queryClient,
+    session,
+    sessionLock,
+    storedCopies,
+    start,
+  };
 }

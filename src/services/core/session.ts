@@ -20,6 +20,8 @@ export interface SessionManager {
   signIn(customToken: string): Promise<void>;
   /** Runs an operation that revokes the current token and returns its replacement, without signing out in between. */
   renew(requestSession: () => Promise<{ customToken: string }>): Promise<void>;
+  /** Runs an operation that revokes the current token, and then signs out. */
+  end(revokeSession: () => Promise<unknown>): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -53,6 +55,16 @@ export function createSessionManager(dependencies: SessionDependencies): Session
     await signOut(backend.passwordAuth);
   }
 
+  /** The rules deny an open listener as soon as its token is revoked, which would read as an ended session. */
+  async function runWithoutListeners(task: () => Promise<void>): Promise<void> {
+    liveStore.pause();
+    try {
+      await task();
+    } finally {
+      liveStore.resume();
+    }
+  }
+
   return {
     store,
     start() {
@@ -62,14 +74,8 @@ export function createSessionManager(dependencies: SessionDependencies): Session
       return onAuthStateChanged(backend.auth, (user) => handleUserChange(user?.uid ?? null));
     },
     signIn,
-    async renew(requestSession) {
-      liveStore.pause();
-      try {
-        await signIn((await requestSession()).customToken);
-      } finally {
-        liveStore.resume();
-      }
-    },
+    renew: (requestSession) => runWithoutListeners(async () => signIn((await requestSession()).customToken)),
+    end: (revokeSession) => runWithoutListeners(() => revokeSession().then(() => signOut(backend.auth))),
     signOut: () => signOut(backend.auth),
   };
 }

@@ -106,3 +106,16 @@ test('requires the password', async () => {
 
   expect(await getOutcome(owner.call('closeCompany', { passwordToken: 'not-a-token' }))).toBe('wrongPassword');
 });
+
+test('tells any owner what is open, also when the company has a second owner', async () => {
+  const company = await createTestCompany(server);
+  const secondOwner = await company.addMember('owner');
+  await company.fund(5_000);
+
+  expect(await secondOwner.call('getCompanyOpenItems', {})).toEqual({
+    companyId: company.id,
+    tradeName: 'Padaria Aurora',
+    ...NOTHING_OPEN,
+    availableCents: 5_000,
+  });
+});
