@@ -115,5 +115,5 @@ test('leaves for Home once the seller discards a typed description', async () =>
   await pressButtons('Back', 'Discard');
 
   await waitFor(() => expect(screen.queryByText('How much do you want to charge?')).toBeNull());
-  expect(screen.getByText("Today's sales")).toBeOnTheScreen();
+  expect(await screen.findByText("Today's sales")).toBeOnTheScreen();
 });

@@ -32,6 +32,9 @@ test('a new company has no receivables until its first sale', async ({ page, ser
   await page.getByRole('button', { name: t('receivables.showCalendar') }).click();
   await expect(page.getByRole('button', { name: t('receivables.plans.d1') })).toBeVisible();
   await capture('receivables-large-amount');
+
+  await page.getByRole('button', { name: t('receivables.forecast') }).click();
+  await expect(page).toHaveURL(/\/forecast$/);
 });
 
 test('a past day shows its holiday and what was withheld', async ({ page, server, t, openApp, capture }) => {
