@@ -9,7 +9,7 @@ export const statement: typeof ptBR = {
     withdrawal: 'Withdrawals',
     bill: 'Bills paid',
     refund: 'Refunds',
-    settledReversal: 'Only the part already settled',
+    settledReversal: 'Settled part',
   },
   kinds: {
     sale: 'Sale',
@@ -25,6 +25,7 @@ export const statement: typeof ptBR = {
     reinstatement: 'Sale reinstated',
     reinstatementFee: 'Fee reinstated',
   },
+  groups: { sales: 'Sales', settlements: 'Settlements', payouts: 'Payouts' },
   methods: { credit: 'credit', debit: 'debit', pix: 'PIX', slip: 'slip', transfer: 'transfer' },
   filters: {
     type: 'Type',
@@ -48,6 +49,7 @@ export const statement: typeof ptBR = {
     receivable: 'receivable',
     fee: 'fee {{amount}}',
     net: 'Net {{amount}}',
+    installment: 'Installment {{installment}}',
     availablePart: 'In balance: {{amount}}',
     reconciled: 'Reconciled',
     reconciledBy: 'Reconciled by {{name}}',

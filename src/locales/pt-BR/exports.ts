@@ -15,7 +15,7 @@ export const exportsText = {
   statement: {
     title: 'Exportar extrato',
     fileName: 'extrato',
-    csvDescription: 'Com bruto, taxa e líquido. Abre no Excel.',
+    csvDescription: 'Bruto, taxa e líquido de cada venda, para abrir no Excel.',
     ofxDescription: 'Só o que entrou e saiu do saldo, para o sistema do contador.',
   },
   sales: {

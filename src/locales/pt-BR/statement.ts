@@ -7,7 +7,7 @@ export const statement = {
     withdrawal: 'Saques',
     bill: 'Contas pagas',
     refund: 'Estornos',
-    settledReversal: 'Só a parte já repassada',
+    settledReversal: 'Parte já repassada',
   },
   kinds: {
     sale: 'Venda',
@@ -23,6 +23,7 @@ export const statement = {
     reinstatement: 'Venda restabelecida',
     reinstatementFee: 'Taxa restabelecida',
   },
+  groups: { sales: 'Vendas', settlements: 'Repasses', payouts: 'Saídas' },
   methods: { credit: 'crédito', debit: 'débito', pix: 'Pix', slip: 'boleto', transfer: 'transferência' },
   filters: {
     type: 'Tipo',
@@ -46,6 +47,7 @@ export const statement = {
     receivable: 'a receber',
     fee: 'taxa {{amount}}',
     net: 'Líquido {{amount}}',
+    installment: 'Parcela {{installment}}',
     availablePart: 'No saldo: {{amount}}',
     reconciled: 'Conciliado',
     reconciledBy: 'Conciliado por {{name}}',
@@ -70,7 +72,7 @@ export const statement = {
   },
   empty: {
     title: 'Nenhum lançamento neste mês',
-    message: 'Vendas, taxas, repasses, saques e contas pagas aparecem aqui, com o saldo de cada dia.',
+    message: 'Tudo o que entra e sai aparece aqui, com o saldo de cada dia.',
     periodTitle: 'Nenhum lançamento neste período',
     noMatchTitle: 'Nenhum lançamento encontrado',
     noMatchMessage: 'Tente outro período ou menos filtros.',

@@ -31,7 +31,7 @@ export function createEntryText(t: TFunction): EntryText {
 
   function getQualifier({ kind, method, details: { feeRateBp, installments = 1 } }: StatementEntry): string | null {
     if (kind === 'fee' && feeRateBp) return formatRateBp(feeRateBp);
-    if (method === null || !['sale', 'fee', 'settlement', 'refund'].includes(kind)) return null;
+    if (method === null || !['sale', 'fee', 'settlement'].includes(kind)) return null;
     return kind === 'sale' && installments > 1 ? `${methodNames[method]} ${installments}x` : methodNames[method];
   }
 

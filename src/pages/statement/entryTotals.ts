@@ -1,8 +1,27 @@
-import { ENTRY_TYPE_BY_KIND, sumBy, type EntryKind, type LedgerCell, type StatementEntry } from '@vintem/domain';
+import {
+  ENTRY_TYPE_BY_KIND,
+  sumBy,
+  type EntryKind,
+  type EntryType,
+  type LedgerCell,
+  type StatementEntry,
+} from '@vintem/domain';
 
 import type { EntryFilters } from '@/services/statement';
 
 type Criteria = Omit<EntryFilters, 'range'>;
+
+const ENTRY_GROUPS = ['sales', 'settlements', 'payouts'] as const;
+type EntryGroup = (typeof ENTRY_GROUPS)[number];
+
+const GROUP_BY_TYPE: Record<EntryType, EntryGroup> = {
+  sale: 'sales',
+  fee: 'sales',
+  refund: 'sales',
+  settlement: 'settlements',
+  withdrawal: 'payouts',
+  bill: 'payouts',
+};
 
 export const REVERSAL_KINDS: readonly EntryKind[] = ['refund', 'refundFee', 'reinstatement', 'reinstatementFee'];
 
@@ -11,7 +30,7 @@ export function isFiltered({ type, method, deviceId, reconciled }: Criteria): bo
   return [type, method, deviceId, reconciled].some((value) => value !== null);
 }
 
-/** The amount that an entry's row shows. The rows of a list add up to `sumCellAmounts` of its cells. */
+/** The amount that an entry's row shows. The rows of a list add up to its subtotals. */
 export function getListedCents(
   entry: Pick<StatementEntry, 'amountCents' | 'availableDeltaCents'>,
   type: Criteria['type'],
@@ -39,6 +58,12 @@ export function filterCells(cells: LedgerCell[], { type, method, deviceId, recon
     .map((cell) => (reconciled === null ? cell : selectReconciledPart(cell, reconciled)));
 }
 
-export function sumCellAmounts(cells: LedgerCell[], criteria: Criteria): number {
-  return sumBy(filterCells(cells, criteria), (cell) => getListedCents(cell, criteria.type));
+/** One subtotal for each group that has entries. Adding a sale to its settlement would count the same money twice. */
+export function computeSubtotals(cells: LedgerCell[], criteria: Criteria): { group: EntryGroup; cents: number }[] {
+  const listedCells = filterCells(cells, criteria).filter((cell) => cell.count > 0);
+  return ENTRY_GROUPS.flatMap((group) => {
+    const groupCells = listedCells.filter((cell) => GROUP_BY_TYPE[ENTRY_TYPE_BY_KIND[cell.kind]] === group);
+    if (groupCells.length === 0) return [];
+    return { group, cents: sumBy(groupCells, (cell) => getListedCents(cell, criteria.type)) };
+  });
 }

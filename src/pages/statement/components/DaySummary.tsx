@@ -9,7 +9,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLedgerCells } from '@/hooks/useLedgerCells';
 import type { EntryFilters } from '@/services/statement';
 
-import { sumCellAmounts } from '../entryTotals';
+import { computeSubtotals } from '../entryTotals';
 import type { EntrySelection } from '../hooks/useEntrySelection';
 
 export function DayAmount({ label, cents }: { label: string; cents: number | undefined }): ReactElement | null {
@@ -28,7 +28,19 @@ export function DayAmount({ label, cents }: { label: string; cents: number | und
 export function DaySubtotal({ date, filters }: { date: string; filters: EntryFilters }): ReactElement {
   const { t } = useTranslation();
   const cells = useLedgerCells(useCompany().scope, { from: date, to: date }).data;
-  return <DayAmount label={t('statement.day.subtotal')} cents={cells && sumCellAmounts(cells, filters)} />;
+  const subtotals = computeSubtotals(cells ?? [], filters);
+
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-x-3">
+      {subtotals.map(({ group, cents }) => (
+        <DayAmount
+          key={group}
+          label={t(subtotals.length > 1 ? `statement.groups.${group}` : 'statement.day.subtotal')}
+          cents={cents}
+        />
+      ))}
+    </View>
+  );
 }
 
 export function DayCheckbox({ date, entrySelection }: { date: string; entrySelection: EntrySelection }): ReactElement {

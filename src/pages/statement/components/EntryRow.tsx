@@ -3,15 +3,14 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Amount, Checkbox, ListRow, Text, useFormatAmount, useIsCompactWidth } from '@/components/ui';
-import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { joinTextParts } from '@/lib/saleText';
 import type { EntryFilters } from '@/services/statement';
 
 import { createEntryText } from '../entryText';
 import { getListedCents } from '../entryTotals';
 import { useOpenEntrySource } from '../hooks/useOpenEntrySource';
 import { EntryIcon } from './EntryIcon';
+import { EntryNotes } from './EntryNotes';
 
 export interface EntryItem {
   entry: StatementEntry;
@@ -40,18 +39,14 @@ export function EntryRow({
   const { formatTime } = useDateFormat();
   const formatAmount = useFormatAmount();
   const isCompactWidth = useIsCompactWidth();
-  const { devices, units } = useCompany();
   const openSource = useOpenEntrySource(entry);
   const { getTitle, getInstallment } = useMemo(() => createEntryText(t), [t]);
 
-  const { kind, details, availableDeltaCents, reconciledBy } = entry;
+  const { kind, details, availableDeltaCents } = entry;
   const isSelecting = isSelected !== undefined;
   const title = getTitle(entry);
   const time = formatTime(entry.occurredAt);
   const cents = getListedCents(entry, listType);
-  const origin =
-    devices.find((device) => device.id === entry.deviceId)?.label ??
-    units.find((unit) => unit.id === entry.unitId)?.name;
 
   function getCaption(): string | null {
     // A list of sales alone has no fee rows.
@@ -64,30 +59,7 @@ export function EntryRow({
     <ListRow
       leading={!isCompactWidth && <EntryIcon kind={kind} method={entry.method} />}
       title={title}
-      subtitle={
-        <>
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {joinTextParts([time, getInstallment(entry), origin])}
-          </Text>
-          {kind === 'sale' && (
-            <Text variant="caption" tone="secondary">
-              {t('statement.row.net', { amount: formatAmount(details.netCents ?? 0) })}
-            </Text>
-          )}
-          {cents !== availableDeltaCents && availableDeltaCents !== 0 && (
-            <Text variant="caption" tone="secondary">
-              {t('statement.row.availablePart', { amount: formatAmount(availableDeltaCents) })}
-            </Text>
-          )}
-          {entry.reconciled && (
-            <Text variant="small" tone="positive" numberOfLines={2}>
-              {reconciledBy?.name
-                ? t('statement.row.reconciledBy', { name: reconciledBy.name })
-                : t('statement.row.reconciled')}
-            </Text>
-          )}
-        </>
-      }
+      subtitle={<EntryNotes entry={entry} installment={getInstallment(entry)} listedCents={cents} />}
       trailing={
         <>
           <Amount

@@ -6,7 +6,7 @@ import { Banner, Card, Skeleton, SkeletonGroup, StatRow, type Stat } from '@/com
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatCount } from '@/lib/formatCount';
 
-import { filterCells, sumCellAmounts } from '../entryTotals';
+import { computeSubtotals, filterCells } from '../entryTotals';
 import type { Statement } from '../hooks/useStatement';
 
 export function TotalsSkeleton(): ReactElement {
@@ -17,7 +17,7 @@ export function TotalsSkeleton(): ReactElement {
   );
 }
 
-/** The period's sales or, in a list of another type or by reconciliation, the total of its rows. */
+/** The period's sales or, in a list of another type or by reconciliation, the totals of its rows. */
 export function PeriodTotals({ statement: { filters, cellsQuery } }: { statement: Statement }): ReactElement | null {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -33,7 +33,11 @@ export function PeriodTotals({ statement: { filters, cellsQuery } }: { statement
       ];
     }
 
-    const total = { label: t('statement.totals.total'), cents: sumCellAmounts(cells, filters) };
+    const subtotals = computeSubtotals(cells, filters);
+    if (subtotals.length > 1)
+      return subtotals.map(({ group, cents }) => ({ label: t(`statement.groups.${group}`), cents }));
+
+    const total = { label: t('statement.totals.total'), cents: subtotals[0]?.cents ?? 0 };
     // Summaries do not count the reversals that moved the available balance apart from the others.
     if (type === 'settledReversal') return [total];
     const entryCount = sumBy(filterCells(cells, filters), (cell) => cell.count);

@@ -1,3 +1,4 @@
+import { isCompanyReadOnly } from '@vintem/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +30,7 @@ interface StatementViewProps {
 export function StatementView({ header, title, toolbar, filters, empty }: StatementViewProps): ReactElement {
   const { t } = useTranslation();
   const { company, scope } = useCompany();
-  const isReadOnly = useIsOffline() || company.status !== 'active';
+  const isReadOnly = useIsOffline() || isCompanyReadOnly(company);
   const statement = useStatement(filters);
   const reconciliation = useReconciliation();
   const entrySelection = useEntrySelection(filters);
@@ -72,7 +73,7 @@ export function StatementView({ header, title, toolbar, filters, empty }: Statem
       }
     >
       <OfflineBanner updatedAt={entriesQuery.updatedAt} />
-      <CompanyStatusBanner />
+      {isCompanyReadOnly(company) && <CompanyStatusBanner />}
       <QueryBoundary query={entriesQuery} skeleton={<StatementSkeleton />}>
         {(entries) => (
           <EntryList
