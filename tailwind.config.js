@@ -14,6 +14,8 @@ const themedColors = Object.fromEntries(
 module.exports = {
   // The path is absolute because dev/ is a second project root that shares this file.
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}'), path.join(__dirname, 'dev/app/**/*.tsx')],
+  // OFX's time zone suffix has the syntax of an arbitrary property, and its invalid CSS fails the native build.
+  blocklist: ['[-3:BRT]'],
   presets: [require('nativewind/preset')],
   theme: {
     colors: { transparent: 'transparent', ...fixed, ...themedColors },
