@@ -1,7 +1,11 @@
 import { clsx } from 'clsx';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -29,6 +33,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
   onRefresh?: () => unknown;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Lays out its children in a column with the screen padding and a gap of 14. A `grow` child takes the free height. */
@@ -39,6 +44,7 @@ export function Screen({
   toolbar,
   footer,
   onRefresh,
+  scrollViewRef,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -56,6 +62,7 @@ export function Screen({
         {toolbar ? <View className="gap-2 px-5 pb-2.5">{toolbar}</View> : null}
         {isScrollable ? (
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={(footer ? footerHeight : 0) + FIELD_MESSAGE_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
