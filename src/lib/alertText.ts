@@ -49,7 +49,9 @@ export function buildAlertText(content: AlertContent, options: AlertTextOptions)
     case 'withdrawalFailed':
       return {
         title: t('alerts.kinds.withdrawalFailed.title', { amount: formatAmount(content.amountCents) }),
-        message: t('alerts.kinds.withdrawalFailed.message', { reason: t(`alerts.failReasons.${content.reason}`) }),
+        message: t('alerts.kinds.withdrawalFailed.message', {
+          reason: t(`withdrawals.payout.failReasons.${content.reason}`),
+        }),
       };
     case 'newPixKeyUsed':
       return {

@@ -2,9 +2,8 @@ import type { Invitation, Member } from '@vintem/domain';
 
 import { buildQuery, type QuerySource } from './live/sources';
 
-/** Oldest first. */
 export function getMembersQuery(companyId: string): QuerySource<Member> {
-  return buildQuery(companyId, 'members', { orderBy: [['createdAt', 'asc']] });
+  return buildQuery(companyId, 'members');
 }
 
 /** Newest first. */

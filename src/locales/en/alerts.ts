@@ -35,7 +35,7 @@ export const alerts: typeof ptBR = {
     },
     withdrawalFailed: {
       title: 'Withdrawal of {{amount}} failed',
-      message: '{{reason}} The amount is back in your balance.',
+      message: '{{reason}}. The amount is back in your balance.',
     },
     newPixKeyUsed: {
       title: 'Withdrawal of {{amount}} to a new key',
@@ -60,12 +60,6 @@ export const alerts: typeof ptBR = {
       message: 'The new key is {{pixKey}}. Check that you recognize it.',
     },
     ownerGranted: { title: 'Owner access granted', message: 'To {{email}}. Check that you recognize it.' },
-  },
-  failReasons: {
-    accountClosed: 'The destination account is closed.',
-    rejectedByBank: 'The destination bank refused it.',
-    returned: 'The PIX was returned.',
-    providerError: 'The payment service did not complete it.',
   },
   feeChange: {
     title: 'Fee change',

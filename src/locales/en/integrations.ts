@@ -92,7 +92,7 @@ export const integrations: typeof ptBR = {
     },
   },
   deliveries: {
-    statuses: { sending: 'Sending', retrying: 'Retrying', delivered: 'Delivered', failed: 'Failed' },
+    statuses: { sending: 'Sending', retrying: 'Pending', delivered: 'Delivered', failed: 'Failed' },
     httpStatus: 'HTTP {{statusCode}}',
     noResponse: 'no response',
     eventType: 'Event',

@@ -3,7 +3,7 @@ export const alerts = {
   filters: { all: 'Todos', unread: 'Não lidos' },
   markRead: 'Marcar como lido: {{title}}',
   unread: 'Não lido',
-  markAllRead: 'Marcar como lidos',
+  markAllRead: 'Marcar lidos',
   allMarkedRead: 'Todos os alertas foram marcados como lidos.',
   empty: {
     title: 'Nenhum alerta',
@@ -34,7 +34,7 @@ export const alerts = {
       addition: '{{method}}: agora {{current}}',
       more: '{{changes}} e mais {{remainingCount}}',
     },
-    withdrawalFailed: { title: 'O saque de {{amount}} falhou', message: '{{reason}} O valor voltou para o saldo.' },
+    withdrawalFailed: { title: 'O saque de {{amount}} falhou', message: '{{reason}}. O valor voltou para o saldo.' },
     newPixKeyUsed: {
       title: 'Saque de {{amount}} para uma chave nova',
       message: 'Primeiro saque para {{pixKey}}. Confira se você reconhece.',
@@ -61,12 +61,6 @@ export const alerts = {
       title: 'Acesso de proprietário concedido',
       message: 'Para {{email}}. Confira se você reconhece.',
     },
-  },
-  failReasons: {
-    accountClosed: 'A conta de destino está encerrada.',
-    rejectedByBank: 'O banco de destino recusou.',
-    returned: 'O Pix foi devolvido.',
-    providerError: 'O serviço de pagamentos não concluiu o envio.',
   },
   feeChange: {
     title: 'Mudança de taxas',

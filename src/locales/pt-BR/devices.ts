@@ -9,13 +9,13 @@ export const devices = {
   neverSeen: 'ainda não conectou',
   empty: {
     title: 'Nenhuma maquininha ainda',
-    message: 'Adicione pelo número de série para acompanhar as vendas no cartão em tempo real.',
+    message: 'Adicione pelo número de série e veja cada venda no cartão na hora.',
   },
   fields: {
     serial: 'Número de série',
     serialHint: 'Fica na etiqueta atrás da maquininha, depois de “S/N”.',
     label: 'Nome',
-    labelHint: 'Como a equipe chama esta maquininha. Exemplo: Caixa 1.',
+    labelHint: 'Como a equipe a chama. Exemplo: Caixa 1.',
   },
   detail: {
     title: 'Maquininha',

@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useOperation } from '@/hooks/useOperation';
+import { useUnitErrorScroll } from '@/hooks/useUnitErrorScroll';
 import { showToast } from '@/store/toast';
 
 import { AccessFields } from './components/AccessFields';
@@ -24,6 +25,7 @@ export function InviteMemberScreen(): ReactElement {
     resolver: zodResolver(operations.inviteMember.request),
     defaultValues: { email: '', role: 'operator', unitIds: useDefaultUnitIds() },
   });
+  const scrollViewRef = useUnitErrorScroll(form.formState);
   const discardSheet = useDiscardConfirmation(form.formState.isDirty);
   const { runWithActionCode, actionCodeSheet } = useActionCode();
   const inviteMember = useOperation('inviteMember');
@@ -41,6 +43,7 @@ export function InviteMemberScreen(): ReactElement {
     <Screen
       title={t('members.invite.title')}
       background="surface"
+      scrollViewRef={scrollViewRef}
       footer={
         <ReadOnlyGuard>
           <SubmitButton label={t('members.invite.submit')} {...submission} />

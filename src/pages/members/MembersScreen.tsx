@@ -14,6 +14,7 @@ import { getInvitationsQuery, getMembersQuery } from '@/services/members';
 
 import { InvitationRow } from './components/InvitationRow';
 import { MemberRow } from './components/MemberRow';
+import { sortMembers } from './sortMembers';
 
 export function MembersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +49,7 @@ export function MembersScreen(): ReactElement {
               trailing={t('members.count', { count: members.length })}
             />
             <RowGroup>
-              {members.map((member) => (
+              {sortMembers(members).map((member) => (
                 <MemberRow key={member.id} member={member} />
               ))}
             </RowGroup>

@@ -55,8 +55,8 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
       )}
       {!alert.read && (
         <IconButton
-          icon="checkmark-circle-outline"
-          iconSize={24}
+          icon="mail-open-outline"
+          iconSize={22}
           variant="plain"
           tone="primary"
           label={t('alerts.markRead', { title })}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui';
+import { Button, IconButton, useIsLargeText } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -17,6 +17,7 @@ export function MarkAllReadButton(): ReactElement | null {
   const database = useDatabase();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { member } = useCompany();
   const { alerts } = useUnreadAlerts();
   const markAllRead = useMutation({
@@ -26,15 +27,12 @@ export function MarkAllReadButton(): ReactElement | null {
   });
 
   if (alerts.length === 0) return null;
-  return (
-    <Button
-      variant="pill"
-      icon="checkmark-done-outline"
-      label={t('alerts.markAllRead')}
-      className="max-w-[62%]"
-      isLoading={markAllRead.isPending}
-      isDisabled={isOffline}
-      onPress={() => markAllRead.mutate()}
-    />
-  );
+
+  const buttonProps = {
+    icon: 'checkmark-done-outline',
+    label: t('alerts.markAllRead'),
+    onPress: () => markAllRead.mutate(),
+  } as const;
+  if (isLargeText) return <IconButton {...buttonProps} isDisabled={isOffline || markAllRead.isPending} />;
+  return <Button {...buttonProps} variant="pill" isLoading={markAllRead.isPending} isDisabled={isOffline} />;
 }

@@ -30,7 +30,8 @@ export function ActorFilterChip({ value, onChange, loadedActors }: ActorFilterCh
   const apiKeys = useLiveList(getApiKeysQuery(company.id)).data ?? [];
 
   const actorByKey = new Map<string, AuditActor>();
-  const knownActors = [...members, ...apiKeys].map(({ id, name }) => ({ userId: id, userName: name }));
+  const membersByName = [...members].sort((first, second) => first.name.localeCompare(second.name));
+  const knownActors = [...membersByName, ...apiKeys].map(({ id, name }) => ({ userId: id, userName: name }));
   for (const actor of [...knownActors, PROVIDER, ...loadedActors, value ?? PROVIDER]) {
     if (!actorByKey.has(getActorKey(actor))) actorByKey.set(getActorKey(actor), actor);
   }

@@ -12,6 +12,7 @@ import { useCompany } from '@/hooks/useCompany';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useOperation } from '@/hooks/useOperation';
+import { useUnitErrorScroll } from '@/hooks/useUnitErrorScroll';
 
 export function ApiKeyForm({ onCreated }: { onCreated: (key: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function ApiKeyForm({ onCreated }: { onCreated: (key: string) => void }):
     resolver: zodResolver(operations.createApiKey.request),
     defaultValues: { name: '', scopes: ['read'], unitIds: null },
   });
+  const scrollViewRef = useUnitErrorScroll(form.formState);
   const discardSheet = useDiscardConfirmation(form.formState.isDirty);
   const createApiKey = useOperation('createApiKey');
   const submission = useFormSubmission(form, ['name', 'unitIds'], async (request) => {
@@ -31,6 +33,7 @@ export function ApiKeyForm({ onCreated }: { onCreated: (key: string) => void }):
     <Screen
       title={t('integrations.apiKeys.form.title')}
       background="surface"
+      scrollViewRef={scrollViewRef}
       footer={
         <ReadOnlyGuard>
           <SubmitButton label={t('integrations.apiKeys.create')} {...submission} />

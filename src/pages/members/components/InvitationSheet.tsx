@@ -58,7 +58,7 @@ export function InvitationSheet({ invitation, isExpired, onClose }: InvitationSh
       }
     >
       <DetailCard>
-        <DetailRow label={t('members.invite.email')} value={invitation.email} />
+        <DetailRow variant="stacked" label={t('members.invite.email')} value={invitation.email} />
         <DetailRow label={t('members.role')} value={roleName} />
         {unitNames !== null && <DetailRow label={t('members.units')} value={unitNames} />}
         <DetailRow

@@ -14,6 +14,7 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useOperation } from '@/hooks/useOperation';
 import { useSession } from '@/hooks/useSession';
+import { useUnitErrorScroll } from '@/hooks/useUnitErrorScroll';
 import { showToast } from '@/store/toast';
 
 import { useDefaultUnitIds } from '../hooks/useDefaultUnitIds';
@@ -35,6 +36,7 @@ export function MemberAccessForm({ member }: { member: Member }): ReactElement {
     },
   });
   const { isDirty, dirtyFields } = form.formState;
+  const scrollViewRef = useUnitErrorScroll(form.formState);
   const discardSheet = useDiscardConfirmation(isDirty);
   const { runWithActionCode, actionCodeSheet } = useActionCode();
   const updateMember = useOperation('updateMember');
@@ -57,6 +59,7 @@ export function MemberAccessForm({ member }: { member: Member }): ReactElement {
     <Screen
       title={t('members.detail.title')}
       background="surface"
+      scrollViewRef={scrollViewRef}
       footer={
         isDirty && (
           <ReadOnlyGuard>
