@@ -29,7 +29,8 @@ describe('More', () => {
     await renderApp({ user: await company.addMember('operator'), url: 'vintem://more' });
 
     await screen.findByText('1 unit · Operator');
-    expect(screen.queryByText(/Withdrawals|Bills|Fees|Devices/)).toBeNull();
+    expect(screen.getByText('Daily closing')).toBeOnTheScreen();
+    expect(screen.queryByText(/Withdrawals|Bills|Fees|Reports|Cash forecast|Devices/)).toBeNull();
     await pressButton(/Settings/);
     await screen.findByText('Privacy');
     expect(screen.queryByText(/Company details|Fee table|API keys|Audit log/)).toBeNull();

@@ -6,6 +6,7 @@ import { useCompany } from '@/hooks/useCompany';
 import { BusinessMenu } from './components/BusinessMenu';
 import { CompanyCard } from './components/CompanyCard';
 import { MoneyMenu } from './components/MoneyMenu';
+import { ResultsMenu } from './components/ResultsMenu';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function MoreScreen(): ReactElement {
       <OfflineBanner />
       <CompanyCard />
       {can('viewFinances') && <MoneyMenu />}
+      <ResultsMenu />
       <BusinessMenu />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyStatusBadge } from '@/components/CompanyStatusBadge';
 import { CompanyStatusBanner } from '@/components/CompanyStatusBanner';
+import { NameSheet } from '@/components/NameSheet';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { TaxIdRow } from '@/components/TaxIdRow';
 import { DetailCard, DetailRow, IconCircle, ListRow, RowGroup, Screen, SectionHeader, TextLink } from '@/components/ui';
@@ -10,7 +11,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useOperation } from '@/hooks/useOperation';
-import { NameSheet } from './components/NameSheet';
 import { SettlementKeyRow } from './components/SettlementKeyRow';
 
 export function CompanySettingsScreen(): ReactElement {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NameSheet } from '@/components/NameSheet';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ReadOnlyGuard } from '@/components/ReadOnlyGuard';
 import { RowGroup, Screen, SectionHeader, Text } from '@/components/ui';
@@ -8,7 +9,6 @@ import { useCompany } from '@/hooks/useCompany';
 import { useOperation } from '@/hooks/useOperation';
 import { ActiveUnitRow } from './components/ActiveUnitRow';
 import { ArchivedUnitRow } from './components/ArchivedUnitRow';
-import { NameSheet } from './components/NameSheet';
 
 export function UnitsScreen(): ReactElement {
   const { t } = useTranslation();

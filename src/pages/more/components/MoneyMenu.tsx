@@ -60,24 +60,6 @@ export function MoneyMenu(): ReactElement {
           onPress={() => navigation.navigate('Fees')}
         />
       </RowGroup>
-      <SectionHeader size="small" title={t('settings.more.results')} />
-      <RowGroup>
-        <MenuRow
-          icon="stats-chart-outline"
-          title={t('settings.more.reports')}
-          onPress={() => navigation.navigate('Reports')}
-        />
-        <MenuRow
-          icon="moon-outline"
-          title={t('settings.more.dailyClosing')}
-          onPress={() => navigation.navigate('DailyClosing')}
-        />
-        <MenuRow
-          icon="trending-up-outline"
-          title={t('settings.more.cashForecast')}
-          onPress={() => navigation.navigate('CashForecast')}
-        />
-      </RowGroup>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { InvitationOffer } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ConfirmOperationSheet } from '@/components/ConfirmOperationSheet';
+import { PageHeading } from '@/components/PageHeading';
 import { Banner, Button, IconCircle, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -60,13 +60,9 @@ export function InvitationDetail({ invitation }: { invitation: InvitationOffer }
         </>
       }
     >
-      <IconCircle icon="mail-open-outline" size="large" />
-      <View className="gap-2.5 pb-2.5">
-        <Text role="heading" variant="title">
-          {t('onboarding.invitation.title', { company: tradeName })}
-        </Text>
+      <PageHeading icon="mail-open-outline" title={t('onboarding.invitation.title', { company: tradeName })}>
         <Text tone="secondary">{t('onboarding.invitation.subtitle')}</Text>
-      </View>
+      </PageHeading>
       <RowGroup>
         <ListRow
           leading={<IconCircle icon="person-outline" />}

@@ -2,10 +2,10 @@ import { isCompanyReadOnly, type Unit } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmOperationSheet } from '@/components/ConfirmOperationSheet';
+import { NameSheet } from '@/components/NameSheet';
 import { IconCircle, ListRow, TextLink } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
 import { useOperation } from '@/hooks/useOperation';
-import { NameSheet } from './NameSheet';
 
 export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
   const { t } = useTranslation();

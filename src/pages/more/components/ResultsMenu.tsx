@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/MenuRow';
+import { RowGroup, SectionHeader } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCompany } from '@/hooks/useCompany';
+
+export function ResultsMenu(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { can } = useCompany();
+
+  return (
+    <>
+      <SectionHeader size="small" title={t('settings.more.results')} />
+      <RowGroup>
+        {can('viewFinances') && (
+          <MenuRow
+            icon="stats-chart-outline"
+            title={t('settings.more.reports')}
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
+        <MenuRow
+          icon="moon-outline"
+          title={t('settings.more.dailyClosing')}
+          onPress={() => navigation.navigate('DailyClosing')}
+        />
+        {can('viewFinances') && (
+          <MenuRow
+            icon="trending-up-outline"
+            title={t('settings.more.cashForecast')}
+            onPress={() => navigation.navigate('CashForecast')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
