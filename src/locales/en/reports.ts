@@ -17,9 +17,9 @@ export const reports: typeof ptBR = {
   movedDevice: 'Device of another unit',
   granularities: { day: 'Day', week: 'Week', month: 'Month' },
   periodAdjusted: {
-    day: 'Showing the last 30 days',
-    week: 'Showing the last 12 weeks',
-    month: 'Showing the last 12 months',
+    day: 'Changed to the last 7 days, to show each day',
+    week: 'Changed to the last 12 weeks, to show each week',
+    month: 'Changed to the last 12 months, to show each month',
   },
   wholeMonths: 'Past {{dayCount}} days, the report uses whole months.',
   emptyTitle: 'No sales in this period',
@@ -39,6 +39,7 @@ export const reports: typeof ptBR = {
     badge: '{{change}} vs. previous',
     change: 'from {{previous}} to {{current}}',
     none: 'No sales to compare with',
+    partialMonth: 'The comparison uses whole months, and the current month is not over yet.',
   },
   reversals: {
     title: 'Refunds and chargebacks',
@@ -94,7 +95,7 @@ export const reports: typeof ptBR = {
       title: 'Why is the balance negative?',
       pastTitle: 'The balance was negative on that date',
       cause: 'A sale that was already settled was refunded or charged back, and the balance did not cover it.',
-      remedy: 'The next settlements cover the missing {{amount}}. You do not need to do anything.',
+      remedy: 'The next settlements go toward the missing {{amount}}.',
     },
   },
   forecast: {

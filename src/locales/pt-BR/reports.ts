@@ -15,9 +15,9 @@ export const reports = {
   movedDevice: 'Maquininha de outra unidade',
   granularities: { day: 'Dia', week: 'Semana', month: 'Mês' },
   periodAdjusted: {
-    day: 'Mostrando os últimos 30 dias',
-    week: 'Mostrando as últimas 12 semanas',
-    month: 'Mostrando os últimos 12 meses',
+    day: 'Para ver por dia, mudamos para os últimos 7 dias',
+    week: 'Para ver por semana, mudamos para as últimas 12 semanas',
+    month: 'Para ver por mês, mudamos para os últimos 12 meses',
   },
   wholeMonths: 'Acima de {{dayCount}} dias, o relatório usa meses inteiros.',
   emptyTitle: 'Nenhuma venda neste período',
@@ -37,6 +37,7 @@ export const reports = {
     badge: '{{change}} vs. anterior',
     change: 'de {{previous}} para {{current}}',
     none: 'Sem vendas para comparar',
+    partialMonth: 'A comparação usa meses inteiros, e o mês atual ainda não terminou.',
   },
   reversals: {
     title: 'Estornos e contestações',
@@ -60,7 +61,7 @@ export const reports = {
     nextDay: 'Próximo dia',
     totalSoFar: 'Total vendido até agora',
     openSales: 'Ver vendas',
-    net: 'líquido {{amount}}',
+    net: 'líq. {{amount}}',
     exceptions: 'Fora do total',
     refused: 'Recusadas',
     none: 'Nenhuma venda',
@@ -92,7 +93,7 @@ export const reports = {
       title: 'Por que o saldo está negativo?',
       pastTitle: 'O saldo estava negativo nessa data',
       cause: 'Uma venda já repassada foi estornada ou contestada, e o saldo não cobria o valor.',
-      remedy: 'Os próximos repasses cobrem os {{amount}} que faltam, sem você precisar fazer nada.',
+      remedy: 'Os próximos repasses abatem os {{amount}} que faltam.',
     },
   },
   forecast: {

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 const MIN_TICK_STEP_CENTS = 100;
-const MAX_TICK_INTERVAL_COUNT = 3;
-const TICK_STEP_FACTORS = [1, 2, 3, 5, 10];
+const MAX_TICK_INTERVAL_COUNT = 4;
+const TICK_STEP_FACTORS = [1, 2, 5, 10];
 
 export interface ValueAxis {
   minCents: number;

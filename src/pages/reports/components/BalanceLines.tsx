@@ -1,6 +1,7 @@
 import type { DateRange } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Amount, IconCircle, ListRow, RowGroup, type IconName, type StatusTone } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -15,6 +16,9 @@ const LINE_ICONS: Record<BalanceLine['type'], { icon: IconName; tone: StatusTone
   withdrawal: { icon: 'arrow-up', tone: 'info' },
   bill: { icon: 'barcode-outline', tone: 'info' },
 };
+
+/** Keeps the amounts of rows with no chevron in the same column as the others. */
+const CHEVRON_SPACING = 'max-w-full pr-[30px]';
 
 interface BalanceLinesProps {
   explanation: BalanceExplanation;
@@ -33,14 +37,22 @@ export function BalanceLines({ explanation, range }: BalanceLinesProps): ReactEl
       <ListRow
         title={t('reports.balance.opening')}
         subtitle={t('reports.balance.startOfDay', { date: formatShortDate(range.from) })}
-        trailing={<Amount cents={openingCents} tone={openingCents < 0 ? 'negative' : 'default'} />}
+        trailing={
+          <View className={CHEVRON_SPACING}>
+            <Amount cents={openingCents} tone={openingCents < 0 ? 'negative' : 'default'} />
+          </View>
+        }
       />
       {lines.map(({ type, deltaCents, hasEntries }) => (
         <ListRow
           key={type}
           leading={<IconCircle size="small" {...LINE_ICONS[type]} />}
           title={t(`reports.balance.lines.${type}`)}
-          trailing={<LineAmount deltaCents={deltaCents} />}
+          trailing={
+            <View className={hasEntries ? 'max-w-full' : CHEVRON_SPACING}>
+              <LineAmount deltaCents={deltaCents} />
+            </View>
+          }
           hasChevron={hasEntries}
           onPress={
             hasEntries
@@ -56,7 +68,11 @@ export function BalanceLines({ explanation, range }: BalanceLinesProps): ReactEl
             ? t('reports.balance.now')
             : t('reports.balance.endOfDay', { date: formatShortDate(range.to) })
         }
-        trailing={<Amount cents={closingCents} size="heading" tone={closingCents < 0 ? 'negative' : 'default'} />}
+        trailing={
+          <View className={CHEVRON_SPACING}>
+            <Amount cents={closingCents} size="heading" tone={closingCents < 0 ? 'negative' : 'default'} />
+          </View>
+        }
       />
     </RowGroup>
   );

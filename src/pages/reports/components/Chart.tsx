@@ -14,9 +14,8 @@ const PLOT_TOP = 36;
 const PLOT_BOTTOM = HEIGHT - 24;
 const VALUE_AXIS_WIDTH = 46;
 const LABEL_HEIGHT = 16;
-const LABEL_CHARACTER_WIDTH = 6.5;
-const LABEL_GAP = 6;
-const TOOLTIP_GAP = 8;
+/** With room for the gap between labels. */
+const LABEL_WIDTH_PER_CHARACTER = 9;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface ChartPoint {
@@ -67,7 +66,7 @@ export function Chart({ points, defaultIndex, label, children }: ChartProps): Re
   const selectTouch = ({ nativeEvent }: GestureResponderEvent): void =>
     selectIndex(Math.floor((nativeEvent.locationX - plotLeft) / slotWidth));
 
-  const labelWidth = Math.max(...points.map((point) => point.axisLabel.length)) * LABEL_CHARACTER_WIDTH + LABEL_GAP;
+  const labelWidth = Math.max(...points.map((point) => point.axisLabel.length)) * LABEL_WIDTH_PER_CHARACTER;
   const labelIndexes = listLabelIndexes(points.length, Math.floor((width - plotLeft) / labelWidth));
 
   return (
@@ -97,6 +96,16 @@ export function Chart({ points, defaultIndex, label, children }: ChartProps): Re
             {ticksCents.map((cents) => (
               <Line key={cents} x1={plotLeft} x2={width} y1={getY(cents)} y2={getY(cents)} stroke={colors.border} />
             ))}
+            {selectedPoint && (
+              <Line
+                x1={getX(selectedIndex)}
+                x2={getX(selectedIndex)}
+                y1={PLOT_TOP / 2}
+                y2={getY(selectedPoint.cents)}
+                stroke={colors.secondary}
+                strokeDasharray="2 3"
+              />
+            )}
             {children({ getX, getY, slotWidth, selectedIndex })}
           </Svg>
           {!areAmountsHidden &&
@@ -119,7 +128,7 @@ export function Chart({ points, defaultIndex, label, children }: ChartProps): Re
             </View>
           ))}
           {selectedPoint && (
-            <Tooltip x={getX(selectedIndex)} y={getY(Math.max(selectedPoint.cents, 0))} chartWidth={width}>
+            <Tooltip x={getX(selectedIndex)} chartWidth={width}>
               {selectionText}
             </Tooltip>
           )}
@@ -131,21 +140,20 @@ export function Chart({ points, defaultIndex, label, children }: ChartProps): Re
 
 interface TooltipProps {
   x: number;
-  y: number;
   chartWidth: number;
   children: ReactNode;
 }
 
-/** Centered above the point, and kept within the chart. */
-function Tooltip({ x, y, chartWidth, children }: TooltipProps): ReactElement {
+/** Stays above the plot, where it covers no data and no finger covers it. */
+function Tooltip({ x, chartWidth, children }: TooltipProps): ReactElement {
   const [width, setWidth] = useState(0);
   const left = clampValue(x - width / 2, 0, chartWidth - width);
 
   return (
     <View
-      className="absolute left-0 rounded-[8px] bg-foreground px-2.5 py-1"
+      className="absolute left-0 top-1 rounded-[8px] bg-foreground px-2.5 py-1"
       // A transform leaves the whole chart width available to the text.
-      style={{ bottom: HEIGHT - y + TOOLTIP_GAP, transform: [{ translateX: left }], opacity: width === 0 ? 0 : 1 }}
+      style={{ transform: [{ translateX: left }], opacity: width === 0 ? 0 : 1 }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Text variant="micro" weight="semibold" tone="inverse" numberOfLines={1}>

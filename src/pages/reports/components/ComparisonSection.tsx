@@ -2,8 +2,9 @@ import { computeAverageTicketCents, type Revenue } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, SectionHeader, useFormatAmount } from '@/components/ui';
+import { ListRow, RowGroup, SectionHeader, Text, useFormatAmount } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useToday } from '@/hooks/useNow';
 
 import type { Report } from '../hooks/useReport';
 import { ChangeBadge } from './ChangeBadge';
@@ -12,7 +13,9 @@ export function ComparisonSection({ report }: { report: Report }): ReactElement 
   const { t } = useTranslation();
   const formatAmount = useFormatAmount();
   const { formatRange } = useDateFormat();
-  const { revenue, previousRevenue, previousRange } = report;
+  const today = useToday();
+  const { revenue, previousRevenue, range, previousRange, periodType } = report;
+  const hasPartialMonth = periodType === 'month' && range.to === today;
 
   const metrics = [
     { title: t('reports.total'), getValue: (totals: Revenue) => totals.grossCents, formatValue: formatAmount },
@@ -44,6 +47,11 @@ export function ComparisonSection({ report }: { report: Report }): ReactElement 
           ))
         )}
       </RowGroup>
+      {hasPartialMonth && previousRevenue.saleCount > 0 && (
+        <Text variant="caption" tone="secondary">
+          {t('reports.comparison.partialMonth')}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
+import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -57,12 +57,16 @@ function BalanceSeries({ balancesCents, negativeIndex, getX, getY, selectedIndex
   function renderMarker(index: number): ReactElement {
     const cents = balancesCents[index] ?? 0;
     const color = cents < 0 ? colors.negative : colors.chart;
-    const [x, y] = [getX(index), getY(cents)];
     return (
-      <G key={index}>
-        <Line x1={x} x2={x} y1={y} y2={zeroY} stroke={color} strokeDasharray="3 3" />
-        <Circle cx={x} cy={y} r={MARKER_RADIUS} fill={color} stroke={colors.surface} strokeWidth={STROKE_WIDTH} />
-      </G>
+      <Circle
+        key={index}
+        cx={getX(index)}
+        cy={getY(cents)}
+        r={MARKER_RADIUS}
+        fill={color}
+        stroke={colors.surface}
+        strokeWidth={STROKE_WIDTH}
+      />
     );
   }
 

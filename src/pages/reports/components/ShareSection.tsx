@@ -39,7 +39,7 @@ function ShareRow({ name, share }: { name: string; share: Share<unknown> }): Rea
     <View className="gap-1.5">
       <View accessible className="flex-row items-center justify-between gap-3">
         <View className="flex-1 flex-row items-baseline gap-1.5">
-          <Text weight="medium" numberOfLines={2} className="shrink">
+          <Text weight="medium" numberOfLines={2} className="min-w-0 shrink">
             {name}
           </Text>
           <Text variant="caption" tone="secondary">{`${percent === 0 ? '<1' : percent}%`}</Text>

@@ -1,4 +1,4 @@
-import { getMonth, type DateRange } from '@vintem/domain';
+import { getMonth, getMonthRange, type DateRange } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
@@ -30,9 +30,14 @@ export function TrendChart({ trend, granularity }: TrendChartProps): ReactElemen
   const { formatRange, formatMonthTitle, formatShortMonth, formatShortWeekday } = useDateFormat();
 
   function getLabels(range: DateRange): Omit<ChartPoint, 'cents'> {
-    const { from } = range;
+    const { from, to } = range;
     if (granularity === 'month') {
-      return { axisLabel: formatShortMonth(getMonth(from)).slice(0, 3), title: formatMonthTitle(getMonth(from)) };
+      const month = getMonth(from);
+      const isWholeMonth = from === getMonthRange(month).from && to === getMonthRange(month).to;
+      return {
+        axisLabel: formatShortMonth(month).slice(0, 3),
+        title: isWholeMonth ? formatMonthTitle(month) : formatRange(range),
+      };
     }
     const hasWeekdays = granularity === 'day' && trend.length <= MAX_WEEKDAY_LABEL_COUNT;
     return { axisLabel: hasWeekdays ? formatShortWeekday(from) : formatAxisDate(t, from), title: formatRange(range) };

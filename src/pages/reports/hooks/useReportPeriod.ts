@@ -8,7 +8,7 @@ import { showToast } from '@/store/toast';
 import { buildReportPlan, resolveGranularity, type Granularity, type ReportPlan } from '../reportPlan';
 
 const PRESET_BY_GRANULARITY: Record<Granularity, PeriodPreset> = {
-  day: 'last30Days',
+  day: 'last7Days',
   week: 'last12Weeks',
   month: 'last12Months',
 };
@@ -19,21 +19,23 @@ interface ReportPeriod {
   plan: ReportPlan;
   granularity: Granularity;
   selectPeriod(period: Period): void;
-  /** Also changes the period, and says so, if it is too short or too long for `granularity`. */
+  /** Replaces a chosen period, and says so, if it is too short or too long for `granularity`. */
   selectGranularity(granularity: Granularity): void;
 }
 
 export function useReportPeriod(): ReportPeriod {
   const { t } = useTranslation();
   const today = useToday();
-  const [period, setPeriod] = useState<Period>('last7Days');
+  // Until the user chooses a period, it follows the granularity.
+  const [chosenPeriod, setChosenPeriod] = useState<Period | null>(null);
   const [preferredGranularity, setPreferredGranularity] = useState<Granularity>('day');
+  const period = chosenPeriod ?? PRESET_BY_GRANULARITY[preferredGranularity];
   const plan = buildReportPlan(resolvePeriod(period, today), today);
 
   function selectGranularity(granularity: Granularity): void {
     setPreferredGranularity(granularity);
-    if (resolveGranularity(plan.range, granularity) === granularity) return;
-    setPeriod(PRESET_BY_GRANULARITY[granularity]);
+    if (chosenPeriod === null || resolveGranularity(plan.range, granularity) === granularity) return;
+    setChosenPeriod(null);
     showToast(t(`reports.periodAdjusted.${granularity}`));
   }
 
@@ -41,7 +43,7 @@ export function useReportPeriod(): ReportPeriod {
     period: typeof period === 'string' ? period : plan.range,
     plan,
     granularity: resolveGranularity(plan.range, preferredGranularity),
-    selectPeriod: setPeriod,
+    selectPeriod: setChosenPeriod,
     selectGranularity,
   };
 }
