@@ -64,8 +64,13 @@ test('a new statement fills, is reconciled and exported', async ({ page, server,
 
   await page.getByRole('button', { name: t('common.actions.export') }).click();
   await capture('statement-export');
-  const downloadEvent = page.waitForEvent('download');
+  const progressCapture = Promise.withResolvers<void>();
+  await page.route('**/writeAudit', (route) => progressCapture.promise.then(() => route.continue()));
   await page.getByRole('button', { name: t('exports.ofx') }).click();
+  await expect(page.getByText(t('exports.rowCount', { count: 5, formattedCount: '5' }))).toBeVisible();
+  await capture('statement-export-progress');
+  const downloadEvent = page.waitForEvent('download');
+  progressCapture.resolve();
   expect(await readFile(await (await downloadEvent).path(), 'utf8')).toContain('<BALAMT>998000.00</BALAMT>');
   await capture('statement-export-done');
   await page.getByRole('button', { name: t('common.actions.done') }).click();
@@ -93,6 +98,11 @@ test('a line of the balance explanation opens its entries', async ({ page, serve
   await openApp(company.owner, '/statement');
   await expect(page.getByText(t('statement.row.availablePart', { amount: '− R$ 100,00' }))).toBeVisible();
   await capture('statement-chargeback');
+  await chooseFilter(page, t('common.method'), t('common.methods.credit'));
+  await expect(page.getByText(t('statement.groups.settlements'), { exact: true }).locator('..')).toContainText(
+    'R$ 89,01',
+  );
+  await capture('statement-subtotals');
 
   await openApp(company.owner, '/balance');
   await page.getByRole('button', { name: t('reports.balance.lines.refund') }).click();
