@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getSaoPauloDate, getSaoPauloDayStart } from '@vintem/domain';
+
+import { STORED_COPIES_KEY } from '@/services/live/storedCopies';
 
 import { createTestCompany } from '../support/TestCompany';
 import { renderApp } from './renderApp';
@@ -73,6 +76,23 @@ test('shows the stored day under its own date when midnight passes offline', asy
 
   expect(await screen.findByText("Today's sales")).toBeOnTheScreen();
   expect(screen.queryByText('R$ 70,00')).toBeNull();
+});
+
+test('shows the stored day under its own date when the app starts offline the next day', async () => {
+  const { app, passMidnight } = await openHomeBeforeMidnight();
+  await waitFor(async () => {
+    const storedText = await app.platform.cipher.decrypt((await AsyncStorage.getItem(STORED_COPIES_KEY)) ?? '');
+    expect(storedText).toContain('salesSummaries');
+    expect(storedText).toContain('ledgerSummaries');
+  });
+  await app.setOnline(false);
+  await app.stop();
+  passMidnight();
+
+  await app.restart();
+
+  expect(await screen.findByText(/^Sales on /)).toBeOnTheScreen();
+  expect(screen.getByText('R$ 70,00')).toBeOnTheScreen();
 });
 
 test('follows the selected unit, and hides every amount', async () => {

@@ -34,6 +34,10 @@ test('an operator has no money shortcuts', async ({ page, t, openApp, capture })
 test('a new company follows its first steps', async ({ page, t, server, openApp, capture }) => {
   const company = await createTestCompany(server, { status: 'pending' });
   await openApp(company.owner);
+  const closeReviewButton = page.getByRole('button', { name: t('common.actions.close') });
+  await closeReviewButton.click();
+  await page.getByRole('button', { name: t('shell.companyStatus.pending') }).click();
+  await closeReviewButton.click();
   await expect(page.getByText(t('home.today.title'))).toBeVisible();
   await expect(page.getByText(t('home.firstSteps.progress', { current: 1, total: 4 }))).toBeVisible();
   await capture('home-pending');

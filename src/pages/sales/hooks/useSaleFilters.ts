@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { parseSaleSearch, type PaymentMethod, type SaleStatus } from '@vintem/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { resolvePeriod, type Period } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
@@ -43,7 +43,7 @@ function buildSelection(params: SalesTabParams): Selection {
 /** Opening the tab with params replaces the selection. */
 export function useSaleFilters(): SaleFiltersState {
   const { params } = useRoute<AppRoute<'Sales'>>();
-  const { member, devices, units, selectedUnit, selectUnit } = useCompany();
+  const { member, units, selectedUnit, selectUnit } = useCompany();
   const operatorDevice = useOperatorDevice();
   const today = useToday();
   const [state, setState] = useState({ params, selection: buildSelection(params) });
@@ -59,14 +59,6 @@ export function useSaleFilters(): SaleFiltersState {
     searchTerms: parseSaleSearch(searchText),
   };
   const hasUnitFilter = selectedUnit !== null && units.length > 1;
-
-  const includeDeviceUnit = useEffectEvent((deviceId: string) => {
-    const device = devices.find(({ id }) => id === deviceId);
-    if (hasUnitFilter && device?.unitId !== selectedUnit.id) selectUnit(null);
-  });
-  useEffect(() => {
-    if (params?.deviceId) includeDeviceUnit(params.deviceId);
-  }, [params]);
 
   function updateSelection(changes: Partial<Selection>): void {
     const isRemembered = member.role === 'operator' && changes.deviceId !== undefined;
