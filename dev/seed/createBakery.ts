@@ -3,6 +3,8 @@ import { createTestCompany, type TestCompany } from '../../test/support/TestComp
 import { createTestUser, type TestUser } from '../../test/support/TestUser';
 import { LOGINS } from './logins';
 
+const MINUTE_MS = 60_000;
+
 export interface BakeryDevice {
   deviceId: string;
   serial: string;
@@ -24,9 +26,20 @@ export async function createBakery(server: LocalServer): Promise<Bakery> {
     owner: await createTestUser(server, LOGINS.owner),
     tradeName: 'Padaria Aurora',
     taxId: '12.ABC.345/01DE-35',
-    unitNames: ['Centro', 'Jardins', 'Vila Mariana'],
+    unitNames: ['Centro'],
   });
-  const [centroId, jardinsId = centroId, vilaMarianaId = centroId] = company.unitIds;
+
+  // The app lists units in the order of their creation.
+  async function addUnit(name: string): Promise<string> {
+    server.clock.advance(MINUTE_MS);
+    const { unitId } = await company.owner.call('addUnit', { name });
+    company.unitIds.push(unitId);
+    return unitId;
+  }
+
+  const centroId = company.unitId;
+  const jardinsId = await addUnit('Jardins');
+  const vilaMarianaId = await addUnit('Vila Mariana');
 
   async function addDevice(label: string, serial: string, unitId: string): Promise<BakeryDevice> {
     return { ...(await company.addDevice({ label, serial, unitId })), unitId };
