@@ -46,13 +46,13 @@ test('registers a company in four steps', async ({ page, server, t, openApp, cap
   await getButton(t('onboarding.document.submit')).click();
 
   await page.getByRole('button', { name: t('shell.companyStatus.pending') }).click();
-  await expect(page.getByText(t('onboarding.review.titles.pending'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('onboarding.review.titles.pending') })).toBeVisible();
 });
 
 test('follows the review live', async ({ page, server, t, openApp, capture }) => {
   const company = await createTestCompany(server, { status: 'pending' });
   await openApp(company.owner);
-  await expect(page.getByText(t('onboarding.review.titles.pending'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('onboarding.review.titles.pending') })).toBeVisible();
   await capture('onboarding-review-pending');
 
   await company.applyEvent({ type: 'merchant.rejected', reason: 'A foto do documento está ilegível.' });
@@ -64,7 +64,7 @@ test('follows the review live', async ({ page, server, t, openApp, capture }) =>
   await page.getByRole('button', { name: t('common.actions.back') }).click();
 
   await company.applyEvent({ type: 'merchant.approved', settlementPlan: 'd1', feeRules: STANDARD_FEE_RULES });
-  await expect(page.getByText(t('onboarding.review.titles.active'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('onboarding.review.titles.active') })).toBeVisible();
   await capture('onboarding-review-approved');
 
   await company.applyEvent({ type: 'merchant.suspended', reason: 'Movimentação fora do padrão em análise.' });
