@@ -1,0 +1,16 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '../app/renderApp';
+import { setUpAppTests } from '../app/setUpAppTests';
+import { createTestCompany } from '../support/TestCompany';
+
+const { getServer } = setUpAppTests();
+
+test('11. Empty reports', async () => {
+  const company = await createTestCompany(getServer());
+  await renderApp({ user: company.owner });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Reports' }));
+
+  expect(await screen.findByText('No sales in this period')).toBeOnTheScreen();
+}, 90_000);
