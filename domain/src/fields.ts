@@ -10,12 +10,15 @@ export const MAX_DESCRIPTION_LENGTH = 140;
 export const languages = ['pt-BR', 'en'] as const;
 export type Language = (typeof languages)[number];
 
+/** Removes lone surrogates, such as half of a truncated emoji. They have no UTF-8 form, so Firestore refuses them. */
+const textSchema = z.string().overwrite((input) => input.replace(/[\ud800-\udfff]/gu, ''));
+
 export const languageSchema = z.enum(languages);
 export const idSchema = z.uuid();
-/** A Firebase Authentication UID, which is not a UUID. */
-export const userIdSchema = z.string().regex(/^[\w-]{1,128}$/);
-export const nameSchema = z.string().trim().min(1, 'required').max(MAX_NAME_LENGTH, 'nameTooLong');
-export const descriptionSchema = z.string().trim().max(MAX_DESCRIPTION_LENGTH, 'descriptionTooLong');
+/** A Firebase Authentication UID, which is not a UUID. Firestore reserves document IDs of the form `__x__`. */
+export const userIdSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
+export const nameSchema = textSchema.trim().min(1, 'required').max(MAX_NAME_LENGTH, 'nameTooLong');
+export const descriptionSchema = textSchema.trim().max(MAX_DESCRIPTION_LENGTH, 'descriptionTooLong');
 export const calendarDateSchema = z.string().refine(isCalendarDate, 'invalidDate');
 export const amountCentsSchema = z
   .int('invalidAmount')

@@ -5,10 +5,12 @@ const environmentSchema = z.object({
   FAULT_SEEDS: z.coerce.number().int().min(1).max(1_000).default(4),
   // The whole company is read after every group, so a longer run takes more seeds rather than longer histories.
   FAULT_OPERATIONS: z.coerce.number().int().min(1).max(250).default(100),
+  FAULT_INPUTS: z.coerce.number().int().min(1).max(5_000).default(20),
 });
 
-const { FAULT_FIRST_SEED, FAULT_SEEDS, FAULT_OPERATIONS } = environmentSchema.parse(process.env);
+const { FAULT_FIRST_SEED, FAULT_SEEDS, FAULT_OPERATIONS, FAULT_INPUTS } = environmentSchema.parse(process.env);
 
 export const FIRST_SEED = FAULT_FIRST_SEED;
 export const SEEDS = Array.from({ length: FAULT_SEEDS }, (_, index) => FIRST_SEED + index);
 export const OPERATIONS_PER_SEED = FAULT_OPERATIONS;
+export const RANDOM_INPUT_COUNT = FAULT_INPUTS;

@@ -163,7 +163,7 @@ export const companyOperations = {
     callable: 'writeAudit',
     access: 'viewSales',
     /** `target`: a sale or payout ID, the closing's date, or the export's kind (`statement`, `sales`, ...). */
-    request: z.object({ action: z.enum(clientAuditActions), target: z.string().regex(/^[\w-]{1,64}$/) }),
+    request: z.object({ action: z.enum(clientAuditActions), target: z.string().regex(/^[A-Za-z\d-]{1,64}$/) }),
     response: z.null(),
   },
 } satisfies Record<string, OperationDefinition>;

@@ -3,13 +3,14 @@ import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/ht
 import type { ServerContext } from '../core/context';
 import { getErrorFields } from '../core/logger';
 import { getFunctionsErrorCode } from './functionsErrorCode';
+import { refuseUndecodableBodies } from './refuseUndecodableBodies';
 import { runOperation } from './runOperation';
 
 export function createCallable(
   callable: CallableName,
   createContext: () => ServerContext,
 ): CallableFunction<unknown, Promise<unknown>> {
-  return onCall(async ({ auth, data }) => {
+  const callableFunction = onCall(async ({ auth, data }) => {
     const context = createContext();
     try {
       return await runOperation(context, { callable, caller: auth, data });
@@ -17,6 +18,7 @@ export function createCallable(
       throw toHttpsError(context, callable, error);
     }
   });
+  return refuseUndecodableBodies(callableFunction);
 }
 
 function toHttpsError(context: ServerContext, callable: CallableName, error: unknown): HttpsError {

@@ -18,7 +18,7 @@ export function applyMerchantApproved(
   serverContext: ServerContext,
   event: ProviderEvent<'merchant.approved'>,
 ): Promise<EventDecision> {
-  return runMerchantEvent(serverContext, event.merchantId, async (write, context) => {
+  return runMerchantEvent(serverContext, event, async (write, context) => {
     const approvalCursor = advanceCursor(context.state.approvalCursor, event);
     if (!approvalCursor) return null;
     const feeRuleCursors = (await writeFeeRules(write, context, event)) ?? context.state.feeRuleCursors;

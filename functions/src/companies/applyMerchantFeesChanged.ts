@@ -7,7 +7,7 @@ export function applyMerchantFeesChanged(
   serverContext: ServerContext,
   event: ProviderEvent<'merchant.feesChanged'>,
 ): Promise<EventDecision> {
-  return runMerchantEvent(serverContext, event.merchantId, async (write, context) => {
+  return runMerchantEvent(serverContext, event, async (write, context) => {
     const feeRuleCursors = await writeFeeRules(write, context, event);
     return feeRuleCursors && { state: { feeRuleCursors } };
   });

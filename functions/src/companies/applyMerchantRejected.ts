@@ -10,7 +10,7 @@ export function applyMerchantRejected(
   serverContext: ServerContext,
   event: ProviderEvent<'merchant.rejected'>,
 ): Promise<EventDecision> {
-  return runMerchantEvent(serverContext, event.merchantId, async (write, context) => {
+  return runMerchantEvent(serverContext, event, async (write, context) => {
     const statusCursor = advanceCursor(context.state.statusCursor, event);
     if (!statusCursor) return null;
     assertApplicationStored(context);

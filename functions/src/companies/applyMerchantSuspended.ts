@@ -8,7 +8,7 @@ export function applyMerchantSuspended(
   serverContext: ServerContext,
   event: ProviderEvent<'merchant.suspended'>,
 ): Promise<EventDecision> {
-  return runMerchantEvent(serverContext, event.merchantId, (write, context) => {
+  return runMerchantEvent(serverContext, event, (write, context) => {
     const statusCursor = advanceCursor(context.state.statusCursor, event);
     if (!statusCursor) return null;
     assertApplicationStored(context);

@@ -5,6 +5,8 @@ import { getCompanies, readAll } from '../core/references';
 import { RetryableEventError, type EventDecision } from '../provider/events';
 import { getMerchantStateReference, type MerchantState } from './merchantState';
 
+const MAX_CLOCK_SKEW_MS = 86_400_000;
+
 export interface MerchantContext extends ServerContext {
   company: Company;
   state: MerchantState;
@@ -18,12 +20,17 @@ export interface MerchantChanges {
 /** Commits the changes that `applyEvent` returns, with its other writes. It returns null for an event with no effect. */
 export async function runMerchantEvent(
   context: ServerContext,
-  companyId: string,
+  { merchantId: companyId, occurredAt }: { merchantId: string; occurredAt: string },
   applyEvent: (
     write: AtomicWrite,
     context: MerchantContext,
   ) => Promise<MerchantChanges | null> | MerchantChanges | null,
 ): Promise<EventDecision> {
+  // Applied now, the event would make every later one look stale until its date, a suspension included.
+  if (Date.parse(occurredAt) > context.getNow().getTime() + MAX_CLOCK_SKEW_MS) {
+    throw new RetryableEventError(`occurredAt ${occurredAt} has not come yet`);
+  }
+
   await runAtomically(context, async (write) => {
     const [companySnapshot, stateSnapshot] = await readAll(context, [
       getCompanies(context).doc(companyId),

@@ -1,15 +1,15 @@
 import { DomainError } from '@vintem/domain';
 import { z } from 'zod';
 import type { ServerConfig } from '../core/config';
-import { payoutResultSchema, providerBillSchema, type PaymentProvider } from './PaymentProvider';
+import { payoutResultSchema, providerBillSchema, providerTextSchema, type PaymentProvider } from './PaymentProvider';
 
 // Below the app's 15 seconds, so that the app hears the server's answer rather than timing out itself.
 const REQUEST_TIMEOUT_MS = 8_000;
 const UPLOAD_TIMEOUT_MS = 45_000;
 
 const emptySchema = z.object({});
-const chargeSchema = z.object({ code: z.string().min(1).max(1000) });
-const holderSchema = z.object({ holderName: z.string().min(1).max(200).nullable() });
+const chargeSchema = z.object({ code: providerTextSchema.min(1).max(1000) });
+const holderSchema = z.object({ holderName: providerTextSchema.min(1).max(200).nullable() });
 const billLookupSchema = z.object({ bill: providerBillSchema.nullable() });
 
 /** Speaks the HTTP contract in docs/payment-provider.md. */

@@ -20,10 +20,13 @@ export type PayoutOrder = { amountCents: number } & (
   | { kind: 'refund'; saleProviderRef: string }
 );
 
+/** Firestore refuses text with a lone surrogate. With the `u` flag, the pattern does not see the halves of a pair. */
+export const providerTextSchema = z.string().regex(/^[^\ud800-\udfff]*$/u, 'expected well-formed Unicode');
+
 export const providerBillSchema = z.object({
-  payee: z.string().min(1).max(200),
+  payee: providerTextSchema.min(1).max(200),
   /** Identifies the payee across bills. */
-  payeeTaxId: z.string().min(1).max(40),
+  payeeTaxId: providerTextSchema.min(1).max(40),
   /** The amount due today, with any interest. Null when the payer chooses it. */
   amountCents: z.int().positive().nullable(),
   dueDate: z.iso.date().nullable(),
@@ -35,9 +38,9 @@ export type ProviderBill = z.output<typeof providerBillSchema>;
 
 export const payoutResultSchema = z.object({
   status: z.enum(['processing', 'paid', 'failed']),
-  providerRef: z.string().min(1).max(100),
+  providerRef: providerTextSchema.min(1).max(100),
   failReason: z.enum(payoutFailReasons).nullish(),
-  transactionId: z.string().max(100).nullish(),
+  transactionId: providerTextSchema.max(100).nullish(),
 });
 export type PayoutResult = z.output<typeof payoutResultSchema>;
 

@@ -1,18 +1,19 @@
 import { idSchema, MAX_INSTALLMENTS, paymentMethods, payoutKinds, serialSchema, settlementPlans } from '@vintem/domain';
 import { z } from 'zod';
 import type { ServerContext } from '../core/context';
-import { payoutResultSchema } from './PaymentProvider';
+import { payoutResultSchema, providerTextSchema } from './PaymentProvider';
 
 const MAX_EVENTS_PER_REQUEST = 100;
 // Money that has arrived is booked whatever the app's limits; this bound only keeps sums exact.
 const MAX_EVENT_CENTS = 100_000_000_000;
 
-const eventShape = { merchantId: idSchema, occurredAt: z.iso.datetime({ offset: true }) };
-const providerRefSchema = z.string().min(1).max(100);
-const referenceSchema = z.string().min(1).max(64).nullish();
+const occurredAtSchema = z.iso.datetime({ offset: true }).startsWith('20', 'expected a year from 2000 to 2099');
+const eventShape = { merchantId: idSchema, occurredAt: occurredAtSchema };
+const providerRefSchema = providerTextSchema.min(1).max(100);
+const referenceSchema = providerTextSchema.min(1).max(64).nullish();
 const centsSchema = z.int().min(1).max(MAX_EVENT_CENTS);
 const installmentsSchema = z.int().min(1).max(MAX_INSTALLMENTS);
-const reasonSchema = z.string().trim().min(1).max(500);
+const reasonSchema = providerTextSchema.trim().min(1).max(500);
 
 const saleShape = {
   ...eventShape,
@@ -23,7 +24,7 @@ const saleShape = {
   deviceSerial: serialSchema.nullish(),
   /** Used when the sale came through no device. */
   unitId: idSchema.nullish(),
-  cardBrand: z.string().min(1).max(30).nullish(),
+  cardBrand: providerTextSchema.min(1).max(30).nullish(),
   cardLast4: z
     .string()
     .regex(/^\d{4}$/)

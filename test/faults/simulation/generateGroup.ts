@@ -1,3 +1,4 @@
+import { jobs } from '../../../functions/src/jobs';
 import { buildBillPayment, buildCancellation, buildCharge, buildSellerRefund, buildWithdrawal } from './calls';
 import {
   queueChargeback,
@@ -16,6 +17,8 @@ import { drawChance, pickRecentItem, type Operation, type Scenario } from './sce
 const HOUR_MS = 3_600_000;
 const DELAYED_EVENT_PERCENT = 25;
 const FAULT_PERCENT = 50;
+// Each job multiplies the interleavings that the model has to try.
+const MAX_CONCURRENT_JOBS = 2;
 
 /** Returns undefined when the scenario has nothing for the operation to act on. */
 type OperationSource = (scenario: Scenario) => Operation | undefined | Promise<Operation | undefined>;
@@ -73,7 +76,8 @@ export async function generateGroup(scenario: Scenario, maxSize: number): Promis
     clock.advance(1_000);
     const isConcurrentCopy = operations.length > 0 && drawChance(scenario, 20);
     const operation = isConcurrentCopy ? random.pickItem(operations) : await random.pickItem(sources)(scenario);
-    if (operation) operations.push(operation);
+    const jobCount = operations.filter(({ name }) => name in jobs).length;
+    if (operation && (!(operation.name in jobs) || jobCount < MAX_CONCURRENT_JOBS)) operations.push(operation);
   }
   scenario.history.push(...operations);
   return operations.map((operation) => ({

@@ -1,4 +1,5 @@
 import { jobs } from '../../../functions/src/jobs';
+import { getDate } from '../model/calendar';
 import { advancePayout } from '../model/payouts';
 import { expireCharge, finishSettlement, isOverdue, startSettlement } from '../model/sales';
 import type { Transition } from '../model/state';
@@ -22,14 +23,28 @@ function buildJob(name: keyof typeof jobs, getTransitionsByItem: () => Transitio
 
 export function buildSettlementJob(scenario: Scenario): Operation {
   return buildJob('settleReceivables', () =>
-    scenario.company.unitIds.map((unitId) => {
-      const pageId = generateId(scenario);
-      return [
-        (state) => startSettlement(state, pageId, unitId, getNowMs(scenario)),
-        (state) => finishSettlement(state, pageId),
-      ];
-    }),
+    scenario.company.unitIds
+      .filter((unitId) => hasDueReceivable(scenario, unitId))
+      .map((unitId) => {
+        const pageId = generateId(scenario);
+        return [
+          (state) => startSettlement(state, pageId, unitId, getNowMs(scenario)),
+          (state) => finishSettlement(state, pageId),
+        ];
+      }),
   );
+}
+
+/** Counts the sales that were approved during the run, which the model has not recorded yet. */
+function hasDueReceivable(scenario: Scenario, unitId: string): boolean {
+  const today = getDate(getNowMs(scenario));
+  return Object.entries(scenario.view.sales).some(([key, sale]) => {
+    const installments = scenario.states[0].sales[key]?.installments ?? [];
+    const isNew = installments.length !== sale.receivables.length;
+    return (
+      sale.unitId === unitId && (isNew || installments.some(({ dueDate, isSettled }) => dueDate <= today && !isSettled))
+    );
+  });
 }
 
 export function buildExpiryJob(scenario: Scenario): Operation {
