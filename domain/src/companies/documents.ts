@@ -76,5 +76,7 @@ export interface Device {
   lastSeenAt: string | null;
   /** Set while the device is silent, also when `blocked` outranks `offline`. */
   outage: DeviceOutage | null;
+  /** Random and fixed. It spreads the writes to the index of `lastSeenAt` across companies. */
+  indexShard: number;
   createdAt: string;
 }

@@ -6,6 +6,7 @@ import { assertCompanyWritable, assertUnitAccess } from '../core/access';
 import type { MemberContext } from '../core/context';
 import { deriveDeviceId } from '../core/ids';
 import { getCollection, getCompanies } from '../core/references';
+import { pickIndexShard } from './indexShard';
 
 export function addDevice(
   context: MemberContext,
@@ -30,6 +31,7 @@ export function addDevice(
       status: 'active',
       lastSeenAt: null,
       outage: null,
+      indexShard: pickIndexShard(),
       createdAt: context.getNow().toISOString(),
     });
     write.updateUnchecked(getCompanies(context).doc(company.id), { 'firstSteps.deviceAdded': true });

@@ -6,6 +6,7 @@ import type { ServerContext } from '../core/context';
 import { runJobStep } from '../core/job';
 import { readPages } from '../core/pagination';
 import { getCollection, getCollectionGroup, requireData } from '../core/references';
+import { INDEX_SHARDS } from './indexShard';
 import { OFFLINE_AFTER_MS } from './recordDeviceActivity';
 
 const ALERT_AFTER_MS = 24 * 3_600_000;
@@ -20,23 +21,28 @@ type DeviceStep = (
 
 export async function detectOfflineDevices(context: ServerContext): Promise<void> {
   const cutoff = new Date(context.getNow().getTime() - OFFLINE_AFTER_MS).toISOString();
-  const activeDevices = getCollectionGroup(context, 'devices').where('status', '==', 'active');
+  // Unlike a `<=` filter, the cursor includes null, which sorts before any string: the devices never seen.
+  const silentDevices = getCollectionGroup(context, 'devices')
+    .where('status', '==', 'active')
+    .where('indexShard', 'in', INDEX_SHARDS)
+    .orderBy('lastSeenAt')
+    .endAt(cutoff);
   const offlineDevices = getCollectionGroup(context, 'devices').where('status', '==', 'offline');
 
-  await runDeviceStep(context, activeDevices.where('lastSeenAt', '<=', cutoff).orderBy('lastSeenAt'), markOffline);
-  const neverSeenDevices = activeDevices.where('lastSeenAt', '==', null);
-  await runDeviceStep(context, neverSeenDevices.where('createdAt', '<=', cutoff).orderBy('createdAt'), markOffline);
+  await runDeviceStep(context, silentDevices, markOffline);
   await runDeviceStep(context, offlineDevices.where('outage.isAlertPending', '==', true), alertOutage);
 }
 
 async function runDeviceStep(context: ServerContext, query: Query<Device>, runStep: DeviceStep): Promise<void> {
   for await (const page of readPages(query)) {
-    for (const { ref } of page) {
-      await runJobStep(context, { device: ref.path }, () =>
-        // Read again, because a block or a heartbeat can follow the query.
-        runAtomically(context, async (write) => runStep(write, context, await ref.get())),
-      );
-    }
+    await Promise.all(
+      page.map(({ ref }) =>
+        runJobStep(context, { device: ref.path }, () =>
+          // Read again, because a block or a heartbeat can follow the query.
+          runAtomically(context, async (write) => runStep(write, context, await ref.get())),
+        ),
+      ),
+    );
   }
 }
 

@@ -11,10 +11,11 @@ import { postAvailableEntries, type EntryDraft } from './postEntries';
 import { changeReceivableStatus } from './receivables';
 
 // A receivable increments up to 3 fields of one summary, and Firestore allows 500 increments a document in a commit.
-const PAGE_SIZE = 100;
+const BATCH_SIZE = 100;
+/** A page's units settle concurrently, so this bounds both the memory and the number of writes in flight. */
+const PAGE_SIZE = 1000;
 
-/** Receivables of one unit that settle in one write. */
-interface SettlementBatch {
+interface UnitReceivables {
   companyId: string;
   unitId: string;
   receivableIds: string[];
@@ -24,9 +25,9 @@ interface SettlementBatch {
 export async function settleReceivables(context: ServerContext): Promise<void> {
   for await (const page of readDuePages(context, getCollectionGroup(context, 'receivables'))) {
     await Promise.all(
-      groupByUnit(page).map((batch) => {
-        const fields = { job: 'settleReceivables', companyId: batch.companyId, unitId: batch.unitId };
-        return runJobStep(context, fields, () => settleBatch(context, batch));
+      groupByUnit(page).map((group) => {
+        const fields = { job: 'settleReceivables', companyId: group.companyId, unitId: group.unitId };
+        return runJobStep(context, fields, () => settleUnit(context, group));
       }),
     );
   }
@@ -34,7 +35,7 @@ export async function settleReceivables(context: ServerContext): Promise<void> {
 
 export async function settleCompanyReceivables(context: ServerContext, companyId: string): Promise<void> {
   for await (const page of readDuePages(context, getCollection(context, companyId, 'receivables'))) {
-    for (const batch of groupByUnit(page)) await settleBatch(context, batch);
+    for (const group of groupByUnit(page)) await settleUnit(context, group);
   }
 }
 
@@ -47,19 +48,26 @@ function readDuePages(
   return readPages(query, PAGE_SIZE);
 }
 
-function groupByUnit(page: QueryDocumentSnapshot<Receivable>[]): SettlementBatch[] {
-  const batches = new Map<string, SettlementBatch>();
+function groupByUnit(page: QueryDocumentSnapshot<Receivable>[]): UnitReceivables[] {
+  const groups = new Map<string, UnitReceivables>();
   for (const snapshot of page) {
     const { id, companyId, unitId } = snapshot.data();
     const key = `${companyId}/${unitId}`;
-    const batch = batches.get(key) ?? { companyId, unitId, receivableIds: [] };
-    batch.receivableIds.push(id);
-    batches.set(key, batch);
+    const group = groups.get(key) ?? { companyId, unitId, receivableIds: [] };
+    group.receivableIds.push(id);
+    groups.set(key, group);
   }
-  return [...batches.values()];
+  return [...groups.values()];
 }
 
-function settleBatch(context: ServerContext, { companyId, unitId, receivableIds }: SettlementBatch): Promise<void> {
+/** One batch at a time, because each is conditional on the unit's balance. */
+async function settleUnit(context: ServerContext, group: UnitReceivables): Promise<void> {
+  for (let index = 0; index < group.receivableIds.length; index += BATCH_SIZE) {
+    await settleBatch(context, { ...group, receivableIds: group.receivableIds.slice(index, index + BATCH_SIZE) });
+  }
+}
+
+function settleBatch(context: ServerContext, { companyId, unitId, receivableIds }: UnitReceivables): Promise<void> {
   return runAtomically(context, async (write) => {
     const [companySnapshot, balanceSnapshot, ...snapshots] = await readAll(context, [
       getCompanies(context).doc(companyId),

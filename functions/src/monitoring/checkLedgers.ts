@@ -8,42 +8,58 @@ import { getCollectionGroup, getCompanies, getPrivateCollection } from '../core/
 import { reportFindings, type Finding } from './alarms';
 import { findLedgerMismatches } from './findLedgerMismatches';
 
-const CONCURRENT_COMPANY_COUNT = 20;
+const CONCURRENT_COMPANY_COUNT = 50;
+/** Leaves time to save the checkpoint before the job's 540-second timeout. */
+const MAX_RUN_MS = 450_000;
 
 interface LedgerCheckpoint {
-  /** São Paulo date of the last completed run. The next run starts there, and so covers missed nights. */
+  /** São Paulo date on which the last completed pass began. The next pass starts there, and so covers missed nights. */
   checkedDate: string;
+  /** Present while a pass over the companies, in ID order, has taken more than one run. */
+  openPass?: { startDate: string; nextCompanyId: string };
   /** Companies whose last check failed, to its `sinceDate`. They are checked again even when idle. */
   sinceDateByFailedCompany: Record<string, string>;
 }
 
 /** Checks the companies that have posted an entry since the last run. */
 export async function checkLedgers(context: ServerContext): Promise<void> {
-  const today = getSaoPauloDate(context.getNow());
+  const startedAt = context.getNow();
+  const today = getSaoPauloDate(startedAt);
   const reference = getPrivateCollection<LedgerCheckpoint>(context, 'monitoring').doc('ledgerCheckpoint');
   const checkpoint = (await reference.get()).data();
   const sinceDate = checkpoint?.checkedDate ?? addCalendarDays(today, -1);
-  const activeCompanyIds = await listActiveCompanyIds(context, sinceDate);
-  const checks = Object.entries({
-    ...Object.fromEntries(activeCompanyIds.map((companyId) => [companyId, sinceDate])),
-    ...checkpoint?.sinceDateByFailedCompany,
-  });
+  const { startDate = today, nextCompanyId = '' } = checkpoint?.openPass ?? {};
+  const retriedSinceDates = checkpoint?.sinceDateByFailedCompany ?? {};
+  const companyIds = (await listActiveCompanyIds(context, sinceDate))
+    .filter((companyId) => companyId >= nextCompanyId && !(companyId in retriedSinceDates))
+    .sort();
 
   const findings: Finding[] = [];
   const sinceDateByFailedCompany: Record<string, string> = {};
-  for (let index = 0; index < checks.length; index += CONCURRENT_COMPANY_COUNT) {
-    await Promise.all(
-      checks.slice(index, index + CONCURRENT_COMPANY_COUNT).map(async ([companyId, companySinceDate]) => {
-        const problems = await listProblems(context, companyId, companySinceDate);
-        if (problems.length === 0) return;
-        findings.push({ path: getCompanies(context).doc(companyId).path, description: problems.join('; ') });
-        sinceDateByFailedCompany[companyId] = companySinceDate;
-      }),
-    );
+  let companyCount = 0;
+
+  async function checkCompany(companyId: string): Promise<void> {
+    const companySinceDate = retriedSinceDates[companyId] ?? sinceDate;
+    const problems = await listProblems(context, companyId, companySinceDate);
+    companyCount += 1;
+    if (problems.length === 0) return;
+    findings.push({ path: getCompanies(context).doc(companyId).path, description: problems.join('; ') });
+    sinceDateByFailedCompany[companyId] = companySinceDate;
   }
 
-  await runAtomically(context, (write) => write.set(reference, { checkedDate: today, sinceDateByFailedCompany }));
-  context.logger.info('Ledgers checked', { companyCount: checks.length, mismatchCount: findings.length });
+  const retriedIds = Object.keys(retriedSinceDates);
+  while (retriedIds.length > 0) await Promise.all(retriedIds.splice(0, CONCURRENT_COMPANY_COUNT).map(checkCompany));
+  while (companyIds.length > 0 && context.getNow().getTime() - startedAt.getTime() < MAX_RUN_MS) {
+    await Promise.all(companyIds.splice(0, CONCURRENT_COMPANY_COUNT).map(checkCompany));
+  }
+
+  const [uncheckedId] = companyIds;
+  const progress = uncheckedId
+    ? { checkedDate: sinceDate, openPass: { startDate, nextCompanyId: uncheckedId } }
+    : { checkedDate: startDate };
+  await runAtomically(context, (write) => write.set(reference, { ...progress, sinceDateByFailedCompany }));
+  const counts = { companyCount, uncheckedCount: companyIds.length, mismatchCount: findings.length };
+  context.logger.info('Ledgers checked', counts);
   await reportFindings(context, 'ledgerMismatch', findings);
 }
 

@@ -30,6 +30,6 @@ export const saleEventHandlers = {
 } satisfies Partial<EventHandlers>;
 
 export const saleJobs = {
-  settleReceivables: { schedule: '0 * * * *', run: settleReceivables },
+  settleReceivables: { schedule: '*/10 * * * *', run: settleReceivables },
   expireCharges: { schedule: '* * * * *', run: expireCharges },
 } satisfies Record<string, Job>;

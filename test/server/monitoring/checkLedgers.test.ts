@@ -1,6 +1,6 @@
 import type { CompanyCollectionName } from '@vintem/domain';
 import { FieldValue, type DocumentData, type Query } from 'firebase-admin/firestore';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { getCollection } from '../../../functions/src/core/references';
 import { findLedgerMismatches } from '../../../functions/src/monitoring/findLedgerMismatches';
 import { setUpTestServer } from '../../support/setUpTestServer';
@@ -115,4 +115,19 @@ test('reports money that arrived after the company was closed', async () => {
 
   expect(emails[0]?.text).toContain('closed with availableCents 0 and receivableCents 10000');
   expect(await company.verifyLedger()).toEqual([]);
+});
+
+test('stops before its timeout, and checks the remaining company in a later run', async () => {
+  const company = await createActiveCompany();
+  await incrementField(company, 'balances', 'availableCents');
+  const startedAt = server.clock.getNow();
+  server.clock.advance(500_000);
+  vi.spyOn(server.context, 'getNow').mockReturnValueOnce(startedAt);
+
+  const firstRun = await runCheck(server, 'checkLedgers');
+  server.clock.advance(3 * DAY_MS);
+  const secondRun = await runCheck(server, 'checkLedgers');
+
+  expect(firstRun.logs).toMatchObject([{ fields: { companyCount: 0, uncheckedCount: 1 } }]);
+  expect(secondRun.errors).toMatchObject([{ fields: { alarm: 'ledgerMismatch', path: `companies/${company.id}` } }]);
 });

@@ -11,10 +11,12 @@ import { getCollectionGroup } from '../../core/references';
 export async function alertDueBills(context: ServerContext): Promise<void> {
   const today = getSaoPauloDate(context.getNow());
   for await (const page of readPages(getCollectionGroup(context, 'savedBills').where('nextAlertDate', '<=', today))) {
-    for (const snapshot of page) {
-      const fields = { companyId: snapshot.data().companyId, savedBillId: snapshot.id };
-      await runJobStep(context, fields, () => alertDueBill(context, snapshot.ref, today));
-    }
+    await Promise.all(
+      page.map((snapshot) => {
+        const fields = { companyId: snapshot.data().companyId, savedBillId: snapshot.id };
+        return runJobStep(context, fields, () => alertDueBill(context, snapshot.ref, today));
+      }),
+    );
   }
 }
 
