@@ -17,12 +17,15 @@ const EMULATOR_SETTINGS = {
 interface BackendOptions {
   /** Where the emulators keep their data between runs. Without it they start empty and save nothing. */
   dataDirectory?: string;
+  /** Serves this file's functions in place of the deployed ones. */
+  functionsEntryPoint?: string;
   onEmail?: (email: { to: { address: string }[]; subject: string; text?: string }) => void;
 }
 
 /** Starts the emulators with the built functions, the mail server and the fake provider. */
-export async function startBackend({ dataDirectory, onEmail }: BackendOptions, onStop: OnStop): Promise<void> {
-  await build(FUNCTIONS_BUILD_OPTIONS);
+export async function startBackend(options: BackendOptions, onStop: OnStop): Promise<void> {
+  const { dataDirectory, functionsEntryPoint, onEmail } = options;
+  await build({ ...FUNCTIONS_BUILD_OPTIONS, ...(functionsEntryPoint && { entryPoints: [functionsEntryPoint] }) });
   await writeDotenv('functions/.env.local', { ...SERVER_PARAMETERS, METADATA_SERVER_DETECTION: 'none' });
   await writeDotenv('functions/.secret.local', SERVER_SECRETS);
 
