@@ -98,23 +98,27 @@ test('the balance explanation says why a balance is negative', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Why is the balance negative\?.*missing R\$ 40,00/);
 });
 
-test('the forecast marks the first negative day and names a bill with no amount', async () => {
-  const { provider } = getServer();
-  const company = await createTestCompany(getServer());
-  await company.fund(10_000);
-  await company.sendSale({ grossCents: 5_000 });
-  const undatedBill = buildBill({ amountCents: 1_000 });
-  const openBill = buildBill({ amountCents: null });
-  await provider.setBill(company.id, undatedBill.barcode, { dueDate: null });
-  await provider.setBill(company.id, openBill.barcode, { payee: 'Águas do Vale' });
-  for (const { line } of [buildBill({ amountCents: 20_000, dueInDays: 20 }), undatedBill, openBill]) {
-    await company.owner.call('saveBill', { unitId: company.unitId, line });
-  }
+test.each(['owner', 'manager'] as const)(
+  "the %s's forecast marks the first negative day and names a bill with no amount",
+  async (role) => {
+    const { provider } = getServer();
+    const company = await createTestCompany(getServer());
+    await company.fund(10_000);
+    await company.sendSale({ grossCents: 5_000 });
+    const undatedBill = buildBill({ amountCents: 1_000 });
+    const openBill = buildBill({ amountCents: null });
+    await provider.setBill(company.id, undatedBill.barcode, { dueDate: null });
+    await provider.setBill(company.id, openBill.barcode, { payee: 'Águas do Vale' });
+    for (const { line } of [buildBill({ amountCents: 20_000, dueInDays: 20 }), undatedBill, openBill]) {
+      await company.owner.call('saveBill', { unitId: company.unitId, line });
+    }
 
-  await renderApp({ user: company.owner, url: 'vintem://forecast' });
+    const user = role === 'owner' ? company.owner : await company.addMember(role);
+    await renderApp({ user, url: 'vintem://forecast' });
 
-  await expectFigures({ 'Available now': 10_000, Receivables: 4_950, 'Bills to pay': -21_000 });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 20, text: /−\sR\$\s60,50$/ });
-  expect(screen.getByText('You are R$ 60,50 short that day.')).toBeOnTheScreen();
-  expect(screen.getByText('1 bill with no amount is not in the forecast: Águas do Vale')).toBeOnTheScreen();
-});
+    await expectFigures({ 'Available now': 10_000, Receivables: 4_950, 'Bills to pay': -21_000 });
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 20, text: /−\sR\$\s60,50$/ });
+    expect(screen.getByText('You are R$ 60,50 short that day.')).toBeOnTheScreen();
+    expect(screen.getByText('1 bill with no amount is not in the forecast: Águas do Vale')).toBeOnTheScreen();
+  },
+);

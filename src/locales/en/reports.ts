@@ -64,7 +64,7 @@ export const reports: typeof ptBR = {
     totalSoFar: 'Total sold so far',
     openSales: 'See sales',
     net: 'net {{amount}}',
-    exceptions: 'Not in the total',
+    exceptions: 'Refusals and refunds',
     refused: 'Refused',
     none: 'No sales',
     share: 'Send closing',

@@ -62,7 +62,7 @@ export const reports = {
     totalSoFar: 'Total vendido até agora',
     openSales: 'Ver vendas',
     net: 'líq. {{amount}}',
-    exceptions: 'Fora do total',
+    exceptions: 'Recusas e estornos',
     refused: 'Recusadas',
     none: 'Nenhuma venda',
     share: 'Enviar fechamento',
