@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import colors from '@/constants/colors.json';
 
@@ -8,7 +8,9 @@ export type ColorName = keyof ThemeColors;
 const LIGHT_COLORS: ThemeColors = { ...colors.light, ...colors.fixed };
 const DARK_COLORS: ThemeColors = { ...colors.dark, ...colors.fixed };
 
+export const ColorSchemeContext = createContext<'light' | 'dark'>('light');
+
 /** Returns token values for props that take no className: icons, SVG, gradients and the navigation theme. */
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorSchemeContext) === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }

@@ -1,12 +1,11 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { use, useMemo } from 'react';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
+import { ColorSchemeContext, useThemeColors } from '@/hooks/useThemeColors';
 
 export function useNavigationTheme(): Theme {
   const colors = useThemeColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = use(ColorSchemeContext) === 'dark' ? DarkTheme : DefaultTheme;
 
   return useMemo(
     () => ({

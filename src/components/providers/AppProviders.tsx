@@ -21,6 +21,7 @@ import { usePreferencesStore } from '@/store/preferences';
 import { useSelectionStore } from '@/store/selection';
 
 import { LockOverlayProvider } from './LockOverlayProvider';
+import { ThemeProvider } from './ThemeProvider';
 
 interface AppProvidersProps {
   backend: Backend;
@@ -49,10 +50,12 @@ export function AppProviders({ backend, platform, children }: AppProvidersProps)
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <StatusBar style="auto" />
-                  <LockOverlayProvider>
-                    <ErrorBoundary>{children}</ErrorBoundary>
-                    <ToastHost />
-                  </LockOverlayProvider>
+                  <ThemeProvider>
+                    <LockOverlayProvider>
+                      <ErrorBoundary>{children}</ErrorBoundary>
+                      <ToastHost />
+                    </LockOverlayProvider>
+                  </ThemeProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
