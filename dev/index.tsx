@@ -6,7 +6,6 @@ import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App, type AppProps } from '@/App';
-import { createSecurePersistence } from '@/services/core/backend';
 import { storeLastActiveTime } from '@/services/core/sessionLock';
 
 import { createEmulatorBackend } from './app/createEmulatorBackend';
@@ -28,14 +27,13 @@ async function createPreviewProps(): Promise<AppProps> {
   return { platform, backend };
 }
 
-async function createPhoneProps(): Promise<AppProps> {
-  // The native adapters throw on import in a browser.
-  const { createNativePlatform } = await import('@/platform/native/createNativePlatform');
-  const platform = createNativePlatform();
-  return { platform, backend: createEmulatorBackend(EMULATOR_HOST, createSecurePersistence(platform.secureStorage)) };
+// The native adapters throw on import in a browser. Metro serves a dynamic import only from inside this project root.
+async function loadPhoneProps(): Promise<AppProps> {
+  const { createPhoneProps } = await import('./app/createPhoneProps');
+  return createPhoneProps(EMULATOR_HOST);
 }
 
-const appProps = Platform.OS === 'web' ? createPreviewProps() : createPhoneProps();
+const appProps = Platform.OS === 'web' ? createPreviewProps() : loadPhoneProps();
 
 function DevelopmentApp(): ReactElement {
   return <App {...use(appProps)} />;
