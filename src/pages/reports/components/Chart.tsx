@@ -72,7 +72,8 @@ export function Chart({ points, defaultIndex, label, children }: ChartProps): Re
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives `role="slider"` no trait, so VoiceOver would not send the step actions.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={points.length - 1}
