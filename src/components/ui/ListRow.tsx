@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { useIsLargeText } from './layout';
+import { useIsCompactWidth, useIsLargeText } from './layout';
 import { Text, TextSlot } from './Text';
 
 interface ListRowProps {
@@ -33,13 +33,15 @@ export function ListRow({
   isDisabled = false,
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isCompactMenuRow = useIsCompactWidth() && hasChevron && !subtitle;
+  const isStacked = isLargeText || isCompactMenuRow;
   const rowClassName = clsx('min-h-[49px] flex-1 flex-row items-center gap-3 py-[11px] pl-4', !control && 'pr-4');
 
   const content = (
     <>
       {leading}
-      <View className={clsx('flex-1', isLargeText ? 'gap-1' : 'flex-row items-center gap-2')}>
-        <View className={clsx('gap-0.5', !isLargeText && 'flex-1')}>
+      <View className={clsx('flex-1', isStacked ? 'gap-1' : 'flex-row items-center gap-2')}>
+        <View className={clsx('gap-0.5', !isStacked && 'flex-1')}>
           <Text
             weight={subtitle ? 'semibold' : 'medium'}
             tone={isDisabled ? 'secondary' : titleTone}
@@ -52,7 +54,7 @@ export function ListRow({
           </TextSlot>
         </View>
         {trailing ? (
-          <View className={isLargeText ? 'items-start gap-0.5' : 'max-w-[55%] items-end gap-px'}>
+          <View className={isStacked ? 'items-start gap-0.5' : 'max-w-[55%] items-end gap-px'}>
             <TextSlot variant="label" weight="regular" tone="secondary" numberOfLines={2}>
               {trailing}
             </TextSlot>
