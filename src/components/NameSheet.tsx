@@ -3,6 +3,7 @@ import { nameSchema } from '@vintem/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { showToast } from '@/store/toast';
@@ -23,6 +24,8 @@ interface NameSheetProps {
   onClose: () => void;
   /** Further actions, below the save button. */
   footer?: ReactNode;
+  /** A sheet that an action in `footer` opens. */
+  nestedSheet?: ReactNode;
 }
 
 /** A form with one name field. Mount it to open it. */
@@ -35,6 +38,7 @@ export function NameSheet({
   onSave,
   onClose,
   footer,
+  nestedSheet,
 }: NameSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: initialName } });
@@ -51,6 +55,7 @@ export function NameSheet({
 
   function requestClose(): void {
     if (submission.isLoading) return;
+    Keyboard.dismiss();
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   }
@@ -60,6 +65,21 @@ export function NameSheet({
       isOpen
       onClose={requestClose}
       title={title}
+      nestedSheet={
+        <>
+          <ConfirmSheet
+            isOpen={isConfirmingDiscard}
+            onClose={() => setIsConfirmingDiscard(false)}
+            title={t('common.discard.title')}
+            message={t('common.discard.message')}
+            confirmLabel={t('common.discard.confirm')}
+            cancelLabel={t('common.discard.keep')}
+            isDestructive
+            onConfirm={onClose}
+          />
+          {nestedSheet}
+        </>
+      }
       footer={
         <>
           <SubmitButton label={t('common.actions.save')} {...submission} />
@@ -76,16 +96,6 @@ export function NameSheet({
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={submission.onPress}
-      />
-      <ConfirmSheet
-        isOpen={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
-        isDestructive
-        onConfirm={onClose}
       />
     </Sheet>
   );

@@ -16,7 +16,7 @@ interface ActionCodeFlow {
     action: ProtectedAction,
     send: (actionCode: string | null) => Promise<Response>,
   ): Promise<{ response: Response } | null>;
-  /** Render it in the screen, or among the children of the sheet that starts the action. */
+  /** Render it in the screen, or as the `nestedSheet` of the sheet that starts the action. */
   actionCodeSheet: ReactElement | null;
 }
 

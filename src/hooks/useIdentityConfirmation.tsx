@@ -10,7 +10,7 @@ interface IdentityConfirmation {
   confirmIdentity(reason: string): Promise<boolean>;
   /** Always asks for the password. Resolves to the `passwordToken` of account operations, or null if canceled. */
   requestPasswordToken(reason: string): Promise<string | null>;
-  /** Render it in the screen, or among the children of the sheet that starts the action. */
+  /** Render it in the screen, or as the `nestedSheet` of the sheet that starts the action. */
   identitySheet: ReactElement | null;
 }
 

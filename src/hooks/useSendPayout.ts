@@ -27,7 +27,7 @@ export interface PayoutSender {
   isSending: boolean;
   failure: PayoutFailure | null;
   clearFailure(): void;
-  /** Render it in the screen, or among the children of the sheet that starts the action. */
+  /** Render it in the screen, or as the `nestedSheet` of the sheet that starts the action. */
   identitySheet: ReactElement | null;
 }
 

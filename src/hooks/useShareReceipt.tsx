@@ -6,7 +6,7 @@ import type { Receipt } from '@/lib/printing/receipt';
 interface ReceiptSharing {
   /** Asks for PDF or text, records `audit`, and opens the share sheet. */
   shareReceipt(receipt: Receipt, audit: ReceiptAudit): void;
-  /** Render it in the screen, or among the children of the sheet that starts the action. */
+  /** Render it in the screen, or as the `nestedSheet` of the sheet that starts the action. */
   receiptSheet: ReactElement | null;
 }
 

@@ -13,6 +13,8 @@ interface PayoutConfirmationSheetProps {
   onConfirm: () => void;
   onClose: () => void;
   children: ReactNode;
+  /** A sheet that follows the identity check. */
+  nestedSheet?: ReactNode;
 }
 
 export function PayoutConfirmationSheet({
@@ -22,6 +24,7 @@ export function PayoutConfirmationSheet({
   onConfirm,
   onClose,
   children,
+  nestedSheet,
 }: PayoutConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
 
@@ -36,6 +39,7 @@ export function PayoutConfirmationSheet({
       isOpen
       title={title}
       onClose={closeUnlessSending}
+      nestedSheet={sender.identitySheet ?? nestedSheet}
       footer={
         <>
           <ConfirmPayoutButton sender={sender} onPress={onConfirm} />
@@ -50,7 +54,6 @@ export function PayoutConfirmationSheet({
     >
       <Amount cents={amountCents} size="display" isAlwaysVisible />
       {children}
-      {sender.identitySheet}
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ interface ConfirmSheetProps {
   title: string;
   message?: string;
   children?: ReactNode;
+  nestedSheet?: ReactNode;
   confirmLabel: string;
   confirmIcon?: IconName;
   cancelLabel?: string;
@@ -31,6 +32,7 @@ export function ConfirmSheet({
   title,
   message,
   children,
+  nestedSheet,
   confirmLabel,
   confirmIcon,
   cancelLabel,
@@ -51,6 +53,7 @@ export function ConfirmSheet({
       isOpen={isOpen}
       onClose={closeUnlessLoading}
       title={title}
+      nestedSheet={nestedSheet}
       footer={
         <>
           {error ? <Banner tone="negative" message={error} /> : null}

@@ -1,92 +1,75 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHandler, Modal, View } from 'react-native';
 
-import { IconButton } from './IconButton';
-import { BackgroundContext } from './layout';
+import { Concealable } from './Concealable';
 import { OverlayHost, useHasOverlay } from './OverlayHost';
-import { SlideIn } from './SlideIn';
-import { Text } from './Text';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { ToastHost } from './ToastHost';
 
-const BACKDROP_MIN_HEIGHT = 24;
-const BOTTOM_PADDING = 12;
+type TopSheet = Pick<SheetPanelProps, 'title' | 'onClose'>;
 
-interface SheetProps {
-  isOpen: boolean;
-  /** Called for the close button, the backdrop and Android's back button. */
-  onClose: () => void;
-  title: string;
-  /** Scrolls when it overflows, and is unmounted while the sheet is closed. */
-  children?: ReactNode;
-  /** Pinned below the content, above the keyboard. */
-  footer?: ReactNode;
+/** Non-null where a sheet can fill a modal that is already open. The sheet reports itself through it. */
+const SetTopSheetContext = createContext<((sheet: TopSheet | null) => void) | null>(null);
+
+interface SheetLayerProps extends SheetPanelProps {
+  /** Sheets that open from this one. An open one hides this sheet, which keeps its state. */
+  nestedSheet?: ReactNode;
 }
 
 /**
- * iOS presents one modal per parent, so a sheet that opens over another must be rendered among that sheet's children.
- * The modal has no native transition, because iOS refuses to present a view while another is animating out.
+ * A sheet and its `nestedSheet` share one modal. With two, iOS stops responding to touches when both close in one
+ * render, and can refuse to present one while it dismisses the other.
  */
-export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps): ReactElement | null {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const hasOverlay = useHasOverlay();
+export function Sheet({ isOpen, ...props }: SheetLayerProps & { isOpen: boolean }): ReactElement | null {
+  const isNested = use(SetTopSheetContext) !== null;
 
   if (!isOpen) return null;
+  return isNested ? <SheetLayer {...props} /> : <SheetModal {...props} />;
+}
+
+/** The modal has no native transition, because iOS refuses to present a view while another is animating out. */
+function SheetModal(props: SheetLayerProps): ReactElement {
+  const { t } = useTranslation();
+  const hasOverlay = useHasOverlay();
+  const [contentSheet, setContentSheet] = useState<TopSheet | null>(null);
+  const [overlaySheet, setOverlaySheet] = useState<TopSheet | null>(null);
+  const { title, onClose } = hasOverlay
+    ? (overlaySheet ?? { title: t('common.appName'), onClose: BackHandler.exitApp })
+    : (contentSheet ?? props);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={hasOverlay ? t('common.appName') : title}
-      onRequestClose={hasOverlay ? BackHandler.exitApp : onClose}
-    >
-      <OverlayHost>
-        <BackgroundContext value="surface">
-          <View className="flex-1 bg-black/50" onAccessibilityEscape={onClose}>
-            <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
-              <View
-                aria-hidden
-                className="grow"
-                style={{ minHeight: insets.top + BACKDROP_MIN_HEIGHT }}
-                onStartShouldSetResponder={() => true}
-                onResponderRelease={onClose}
-              />
-              <SlideIn offsetY={80} style={{ flexShrink: 1 }}>
-                <View
-                  className="shrink rounded-t-sheet bg-surface"
-                  style={{ paddingBottom: insets.bottom + BOTTOM_PADDING }}
-                >
-                  <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-                    <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
-                      {title}
-                    </Text>
-                    <IconButton
-                      icon="close"
-                      iconSize={22}
-                      variant="plain"
-                      tone="secondary"
-                      label={t('common.actions.close')}
-                      onPress={onClose}
-                    />
-                  </View>
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    className="grow-0"
-                    contentContainerClassName="gap-3.5 px-5 pb-2"
-                  >
-                    {children}
-                  </ScrollView>
-                  {footer ? <View className="gap-2.5 px-5 pt-2">{footer}</View> : null}
-                </View>
-              </SlideIn>
-            </KeyboardAvoidingView>
-            <ToastHost />
-          </View>
-        </BackgroundContext>
-      </OverlayHost>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <SetTopSheetContext value={setOverlaySheet}>
+        <OverlayHost>
+          <SetTopSheetContext value={setContentSheet}>
+            <SheetLayer {...props} />
+          </SetTopSheetContext>
+          <ToastHost />
+        </OverlayHost>
+      </SetTopSheetContext>
     </Modal>
+  );
+}
+
+function SheetLayer({ nestedSheet, ...panelProps }: SheetLayerProps): ReactElement {
+  const setParentTopSheet = use(SetTopSheetContext);
+  const [topSheet, setTopSheet] = useState<TopSheet | null>(null);
+  const { title, onClose } = topSheet ?? panelProps;
+
+  useLayoutEffect(() => {
+    setParentTopSheet?.({ title, onClose });
+    return () => setParentTopSheet?.(null);
+  }, [onClose, setParentTopSheet, title]);
+
+  return (
+    <View className="absolute inset-0">
+      <Concealable isHidden={topSheet !== null}>
+        <SetTopSheetContext value={null}>
+          <SheetPanel {...panelProps} />
+        </SetTopSheetContext>
+      </Concealable>
+      <SetTopSheetContext value={setTopSheet}>{nestedSheet}</SetTopSheetContext>
+    </View>
   );
 }

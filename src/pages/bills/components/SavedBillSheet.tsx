@@ -38,12 +38,12 @@ export function SavedBillSheet({ bill, onClose }: SavedBillSheetProps): ReactEle
     showToast(t('common.copied'));
   }
 
-  if (isDeleting) return <DeleteBillSheet bill={bill} onClose={onClose} />;
   return (
     <Sheet
       isOpen
       onClose={onClose}
       title={t('bills.savedBill.title')}
+      nestedSheet={isDeleting && <DeleteBillSheet bill={bill} onClose={onClose} />}
       footer={
         company.status === 'active' ? (
           <>

@@ -19,6 +19,20 @@ export function ApiKeySheet({ apiKey, onClose }: { apiKey: ApiKey; onClose: () =
       isOpen
       onClose={onClose}
       title={apiKey.name}
+      nestedSheet={
+        isRevoking && (
+          <ConfirmOperationSheet
+            operation="revokeApiKey"
+            request={{ apiKeyId: apiKey.id }}
+            title={t('integrations.apiKeys.revoke.title', { name: apiKey.name })}
+            message={t('integrations.apiKeys.revoke.message')}
+            confirmLabel={t('integrations.apiKeys.revoke.confirm')}
+            successMessage={t('integrations.apiKeys.revoke.done')}
+            onClose={() => setIsRevoking(false)}
+            onSuccess={onClose}
+          />
+        )
+      }
       footer={
         !apiKey.revoked && (
           <WriteButton
@@ -43,18 +57,6 @@ export function ApiKeySheet({ apiKey, onClose }: { apiKey: ApiKey; onClose: () =
           value={apiKey.lastUsedAt ? formatRelativeDateTime(apiKey.lastUsedAt) : t('integrations.apiKeys.neverUsed')}
         />
       </DetailCard>
-      {isRevoking && (
-        <ConfirmOperationSheet
-          operation="revokeApiKey"
-          request={{ apiKeyId: apiKey.id }}
-          title={t('integrations.apiKeys.revoke.title', { name: apiKey.name })}
-          message={t('integrations.apiKeys.revoke.message')}
-          confirmLabel={t('integrations.apiKeys.revoke.confirm')}
-          successMessage={t('integrations.apiKeys.revoke.done')}
-          onClose={() => setIsRevoking(false)}
-          onSuccess={onClose}
-        />
-      )}
     </Sheet>
   );
 }

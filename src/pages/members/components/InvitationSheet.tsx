@@ -38,6 +38,19 @@ export function InvitationSheet({ invitation, isExpired, onClose }: InvitationSh
       isOpen
       onClose={onClose}
       title={t('members.invitations.title')}
+      nestedSheet={
+        isRevoking && (
+          <ConfirmOperationSheet
+            operation="revokeInvitation"
+            request={request}
+            title={t('members.invitations.revokeTitle')}
+            message={t('members.invitations.revokeMessage', { email: invitation.email })}
+            confirmLabel={t('members.invitations.revokeConfirm')}
+            successMessage={t('members.invitations.revoked')}
+            onClose={() => setIsRevoking(false)}
+          />
+        )
+      }
       footer={
         <>
           <ReadOnlyGuard>
@@ -66,17 +79,6 @@ export function InvitationSheet({ invitation, isExpired, onClose }: InvitationSh
           value={formatRelativeDateTime(invitation.expiresAt)}
         />
       </DetailCard>
-      {isRevoking && (
-        <ConfirmOperationSheet
-          operation="revokeInvitation"
-          request={request}
-          title={t('members.invitations.revokeTitle')}
-          message={t('members.invitations.revokeMessage', { email: invitation.email })}
-          confirmLabel={t('members.invitations.revokeConfirm')}
-          successMessage={t('members.invitations.revoked')}
-          onClose={() => setIsRevoking(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -26,6 +26,13 @@ export function AccountMenu(): ReactElement {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={user.name}
+        nestedSheet={
+          <SignOutSheet
+            isOpen={isConfirmingSignOut}
+            onClose={() => setIsConfirmingSignOut(false)}
+            message={t('onboarding.signOutMessage')}
+          />
+        }
         footer={
           <Button
             variant="destructive"
@@ -45,11 +52,6 @@ export function AccountMenu(): ReactElement {
           <MenuRow icon="person-circle-outline" title={t('settings.account')} onPress={() => openRoute('Account')} />
           <MenuRow icon="shield-checkmark-outline" title={t('settings.privacy')} onPress={() => openRoute('Privacy')} />
         </RowGroup>
-        <SignOutSheet
-          isOpen={isConfirmingSignOut}
-          onClose={() => setIsConfirmingSignOut(false)}
-          message={t('onboarding.signOutMessage')}
-        />
       </Sheet>
     </>
   );

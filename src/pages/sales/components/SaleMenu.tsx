@@ -27,7 +27,12 @@ export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('sales.actions.more')} onPress={() => setOpenSheet('menu')} />
-      <Sheet isOpen={openSheet === 'menu'} onClose={() => setOpenSheet(null)} title={t('sales.actions.more')}>
+      <Sheet
+        isOpen={openSheet !== null}
+        onClose={() => setOpenSheet(null)}
+        title={t('sales.actions.more')}
+        nestedSheet={<RefundSaleSheet sale={sale} isOpen={openSheet === 'refund'} onClose={() => setOpenSheet(null)} />}
+      >
         <RowGroup>
           {hasRefund && (
             <ListRow
@@ -47,7 +52,6 @@ export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
           />
         </RowGroup>
       </Sheet>
-      <RefundSaleSheet sale={sale} isOpen={openSheet === 'refund'} onClose={() => setOpenSheet(null)} />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { isCompanyReadOnly, type Unit } from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
 import { ConfirmOperationSheet } from '@/components/ConfirmOperationSheet';
 import { NameSheet } from '@/components/NameSheet';
 import { IconCircle, ListRow, TextLink } from '@/components/ui';
@@ -13,7 +15,13 @@ export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
   const isReadOnly = isCompanyReadOnly(company);
   const renameUnit = useOperation('renameUnit');
   const [isEditing, setIsEditing] = useState(false);
+  const [isArchiving, setIsArchiving] = useState(false);
   const deviceCount = devices.filter((device) => device.unitId === unit.id).length;
+
+  function confirmArchiving(): void {
+    Keyboard.dismiss();
+    setIsArchiving(true);
+  }
 
   return (
     <>
@@ -35,7 +43,12 @@ export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
           successMessage={t('settings.units.renamed')}
           onSave={(name) => renameUnit.mutateAsync({ unitId: unit.id, name })}
           onClose={() => setIsEditing(false)}
-          footer={activeUnits.length > 1 && <ArchiveUnitLink unit={unit} />}
+          footer={
+            activeUnits.length > 1 && (
+              <TextLink tone="negative" label={t('settings.units.archive')} onPress={confirmArchiving} />
+            )
+          }
+          nestedSheet={isArchiving && <ArchiveUnitSheet unit={unit} onClose={() => setIsArchiving(false)} />}
         />
       )}
     </>
@@ -43,24 +56,18 @@ export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
 }
 
 /** The archived unit leaves the list, which unmounts its row and these sheets. */
-function ArchiveUnitLink({ unit }: { unit: Unit }): ReactElement {
+function ArchiveUnitSheet({ unit, onClose }: { unit: Unit; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <>
-      <TextLink tone="negative" label={t('settings.units.archive')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmOperationSheet
-          operation="setUnitArchived"
-          request={{ unitId: unit.id, isArchived: true }}
-          title={t('settings.units.archiveTitle', { name: unit.name })}
-          message={t('settings.units.archiveMessage')}
-          confirmLabel={t('settings.units.archiveConfirm')}
-          successMessage={t('settings.units.archiveDone')}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmOperationSheet
+      operation="setUnitArchived"
+      request={{ unitId: unit.id, isArchived: true }}
+      title={t('settings.units.archiveTitle', { name: unit.name })}
+      message={t('settings.units.archiveMessage')}
+      confirmLabel={t('settings.units.archiveConfirm')}
+      successMessage={t('settings.units.archiveDone')}
+      onClose={onClose}
+    />
   );
 }

@@ -44,6 +44,7 @@ export function PixKeyConfirmationSheet({ pixKey, holderName, onClose }: PixKeyC
     <ConfirmSheet
       isOpen
       onClose={onClose}
+      nestedSheet={identitySheet ?? actionCodeSheet}
       title={t('settings.changePixKey.confirmTitle')}
       message={t('settings.changePixKey.confirmMessage')}
       confirmLabel={isOffline ? t('common.offline') : t('settings.changePixKey.confirm')}
@@ -57,8 +58,6 @@ export function PixKeyConfirmationSheet({ pixKey, holderName, onClose }: PixKeyC
         <DetailRow variant="stacked" label={t('settings.changePixKey.holder')} value={holderName} />
         <DetailRow variant="stacked" label={t(`settings.pixKey.types.${pixKey.type}`)} value={formatPixKey(pixKey)} />
       </DetailCard>
-      {identitySheet}
-      {actionCodeSheet}
     </ConfirmSheet>
   );
 }

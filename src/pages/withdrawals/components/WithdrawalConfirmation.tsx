@@ -42,6 +42,7 @@ export function WithdrawalConfirmation({ withdrawal, sender, onClose }: Withdraw
         void sender.sendPayout(t('withdrawals.confirmation.reason', { amount: formatCents(amountCents) }), sendRequest)
       }
       onClose={onClose}
+      nestedSheet={actionCodeSheet}
     >
       <DetailCard>
         <DetailRow label={t('withdrawals.recipient')} value={preview.holderName} />
@@ -64,7 +65,6 @@ export function WithdrawalConfirmation({ withdrawal, sender, onClose }: Withdraw
       {preview.requiresActionCode && (
         <Banner tone="info" icon="shield-checkmark-outline" message={t('withdrawals.confirmation.newKey')} />
       )}
-      {actionCodeSheet}
     </PayoutConfirmationSheet>
   );
 }
