@@ -12,19 +12,13 @@ export function CompanyStatusBanner(): ReactElement | null {
   const navigation = useAppNavigation();
   const { company, can } = useCompany();
   const isOwner = can('manageCompany');
+  const openReview = isOwner ? () => navigation.navigate('CompanyReview') : undefined;
 
   switch (company.status) {
     case 'active':
       return null;
     case 'pending':
-      return (
-        <Banner
-          tone="info"
-          icon="time-outline"
-          message={t('shell.companyStatus.pending')}
-          onPress={isOwner ? () => navigation.navigate('CompanyReview') : undefined}
-        />
-      );
+      return <Banner tone="info" icon="time-outline" message={t('shell.companyStatus.pending')} onPress={openReview} />;
     case 'rejected':
       return (
         <Banner
@@ -42,6 +36,7 @@ export function CompanyStatusBanner(): ReactElement | null {
           icon="pause-circle-outline"
           title={t('shell.companyStatus.suspended')}
           message={company.suspendReason ?? t('shell.companyStatus.suspendedHint')}
+          onPress={openReview}
         />
       );
     case 'closed':

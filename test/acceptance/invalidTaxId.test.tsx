@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../app/onboardingSteps';
+import { fillField, pressButton } from '../app/interactions';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
 import { createTestUser } from '../support/TestUser';

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { generateCnpj } from '@brazilian-utils/brazilian-utils/generate-cnpj';
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestions, fillField, pressButton, takePhoto, VERIFICATION_BANNER } from '../app/onboardingSteps';
+import { fillField, pressButton } from '../app/interactions';
+import { answerQuestions, takePhoto, VERIFICATION_BANNER } from '../app/onboardingSteps';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
 import { getInboxCode } from '../support/inbox';

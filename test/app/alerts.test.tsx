@@ -3,12 +3,13 @@ import type { AlertContent } from '@vintem/domain';
 
 import { writeAlerts } from '../../functions/src/alerts/writeAlerts';
 import { runAtomically } from '../../functions/src/core/atomicWrite';
+import { STANDARD_FEE_RULES } from '../fakeProvider/feeTable';
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
 import { pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
-const DEVICE_ALERT_ROW = /Caixa 1 lost its signal.*Check that/;
+const DEVICE_ALERT_ROW = /Caixa 1 went offline.*Check that/;
 
 const { getServer } = setUpAppTests();
 
@@ -34,7 +35,7 @@ test('marks every alert as read, including those that the list has not loaded', 
 
   await pressButton('Mark all read');
 
-  await screen.findByText('All alerts were marked as read.');
+  await screen.findByText('Alerts marked as read');
   expect(await listUnreadRecipientIds(company)).toEqual([]);
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
@@ -51,13 +52,25 @@ test('opens the subject of an alert and marks it as read', async () => {
   await waitFor(async () => expect(await listUnreadRecipientIds(company)).toEqual([]));
 });
 
+test('a fee change leads to the fee table', async () => {
+  const company = await createTestCompany(getServer());
+  const feeRules = STANDARD_FEE_RULES.map((rule) => (rule.method === 'debit' ? { ...rule, rateBp: 139 } : rule));
+  await company.applyEvent({ type: 'merchant.feesChanged', feeRules });
+  await renderApp({ user: company.owner, url: 'vintem://alerts' });
+
+  await pressButton(/One fee changed.*Debit/);
+  await pressButton('See all fees');
+
+  expect(await screen.findByRole('tab', { name: 'Table' })).toBeSelected();
+});
+
 test('an operator reads a device alert that has no link, and the owner keeps it unread', async () => {
   const company = await createTestCompany(getServer());
   const operator = await company.addMember('operator');
   await createAlerts(company, [{ kind: 'deviceOffline', deviceId: 'device', deviceLabel: 'Caixa 1' }]);
   await renderApp({ user: operator, url: 'vintem://alerts' });
 
-  await pressButton('Mark as read: Caixa 1 lost its signal');
+  await pressButton('Mark as read: Caixa 1 went offline');
 
   await waitFor(async () => expect(await listUnreadRecipientIds(company)).toEqual([company.owner.id]));
   expect(screen.queryByRole('button', { name: DEVICE_ALERT_ROW })).toBeNull();

@@ -11,7 +11,7 @@ const { getServer } = setUpAppTests();
 test('asks before leaving a webhook secret uncopied, and never shows it again', async () => {
   const company = await createTestCompany(getServer());
   await renderApp({ user: company.owner, url: 'vintem://webhooks' });
-  await pressButton('Add endpoint');
+  await pressButton('Add webhook');
   await fillField('Address (URL)', ` ${getLocalUrl('webhookReceiver')}/loja `);
   await pressButton('Add');
 

@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addCalendarDays, buildBankSlipBarcode, getSaoPauloDate } from '@vintem/domain';
 
+import { getUsers } from '../../functions/src/core/references';
 import { UNKNOWN_PIX_KEY } from '../fakeProvider/FakeMerchant';
 import { getInboxCode } from '../support/inbox';
 import { createTestCompany } from '../support/TestCompany';
-import { fillField, pressButton } from './onboardingSteps';
+import { fillField, pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -37,62 +38,100 @@ describe('More', () => {
   });
 });
 
-test('the language changes in the app and for e-mails', async () => {
-  const { owner } = await createTestCompany(getServer());
-  const getStoredLanguage = async () =>
-    (await getServer().context.firestore.doc(`users/${owner.id}`).get()).get('language');
-  await renderApp({ user: owner, url: 'vintem://settings' });
+describe('the language', () => {
+  async function selectLanguage(name: string) {
+    const { owner } = await createTestCompany(getServer());
+    await renderApp({ user: owner, url: 'vintem://settings' });
+    await pressButton(/Language/);
+    await pressControl('radio', name);
+    return getUsers(getServer().context).doc(owner.id);
+  }
 
-  await pressButton(/Language/);
-  await userEvent.press(screen.getByRole('radio', { name: 'English' }));
-  await waitFor(async () => expect(await getStoredLanguage()).toBe('en'));
-  await pressButton(/Language/);
-  await userEvent.press(screen.getByRole('radio', { name: 'Português' }));
+  test('changes in the app', async () => {
+    await selectLanguage('Português');
 
-  expect(await screen.findByText('Configurações')).toBeOnTheScreen();
+    expect(await screen.findByText('Configurações')).toBeOnTheScreen();
+  });
+
+  test('changes for e-mails', async () => {
+    const userReference = await selectLanguage('English');
+
+    await waitFor(async () => expect((await userReference.get()).get('language')).toBe('en'));
+  });
 });
 
-test('the trade name changes, and closing its sheet asks before discarding text', async () => {
-  const company = await createTestCompany(getServer());
-  await renderApp({ user: company.owner, url: 'vintem://settings/company' });
+describe('the trade name', () => {
+  async function enterTradeName(tradeName: string) {
+    const company = await createTestCompany(getServer());
+    await renderApp({ user: company.owner, url: 'vintem://settings/company' });
+    await pressButton('Edit');
+    await fillField('Trade name', tradeName);
+    return company;
+  }
 
-  await pressButton('Edit');
-  await fillField('Trade name', ' Aurora Pães ');
-  await pressButton('Close');
-  await pressButton('Keep editing');
-  await pressButton('Save');
+  test('is saved without its surrounding spaces', async () => {
+    const company = await enterTradeName(' Aurora Pães ');
 
-  await screen.findByText('Trade name updated');
-  expect((await company.getCompany()).tradeName).toBe('Aurora Pães');
+    await pressButton('Save');
+
+    await screen.findByText('Trade name updated');
+    expect((await company.getCompany()).tradeName).toBe('Aurora Pães');
+  });
+
+  test('is not discarded without a question', async () => {
+    await enterTradeName('Aurora Pães');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Trade name')).toHaveDisplayValue('Aurora Pães');
+  });
 });
 
 describe('units', () => {
-  test('a name in use is refused at the field, and another is added', async () => {
-    const company = await createTestCompany(getServer());
-    await renderApp({ user: company.owner, url: 'vintem://settings/units' });
-
-    await pressButton('Add unit');
-    await fillField('Unit name', 'Matriz');
+  async function saveUnitName(buttonName: string | RegExp, name: string) {
+    await pressButton(buttonName);
+    await fillField('Unit name', name);
     await pressButton('Save');
-    await screen.findByText(/already has this name/);
-    await fillField('Unit name', 'Jardins');
-    await pressButton('Save');
+  }
 
-    await screen.findByText('Unit added');
-    expect(await screen.findByRole('button', { name: /Jardins/ })).toBeOnTheScreen();
-  });
-
-  test('a unit is renamed, archived and restored', async () => {
+  async function openUnits() {
     const company = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins'] });
     await renderApp({ user: company.owner, url: 'vintem://settings/units' });
+  }
 
-    await pressButton(/Jardins/);
-    await fillField('Unit name', 'Paulista');
-    await pressButton('Save');
+  test('a unit is added', async () => {
+    await openUnits();
+
+    await saveUnitName('Add unit', 'Paulista');
+
+    await screen.findByText('Unit added');
+    expect(await screen.findByRole('button', { name: /Paulista/ })).toBeOnTheScreen();
+  });
+
+  test('a name in use is refused, whatever its case and spaces', async () => {
+    await openUnits();
+
+    await saveUnitName('Add unit', ' CENTRO ');
+
+    expect(await screen.findByText(/already has this name/)).toBeOnTheScreen();
+  });
+
+  test('a unit is renamed', async () => {
+    await openUnits();
+
+    await saveUnitName(/Jardins/, 'Paulista');
+
     await screen.findByText('Unit renamed');
-    await pressButton(/Paulista/);
+    expect(await screen.findByRole('button', { name: /Paulista/ })).toBeOnTheScreen();
+  });
+
+  test('an archived unit is restored', async () => {
+    await openUnits();
+    await pressButton(/Jardins/);
     await pressButton('Archive unit');
     await pressButton('Archive');
+
     await pressButton('Restore');
 
     expect(await screen.findByText('2 units')).toBeOnTheScreen();
@@ -128,7 +167,7 @@ describe('the PIX key', () => {
     await fillField('6-digit code', await getInboxCode(company.owner.email));
 
     expect(await screen.findByRole('button', { name: /ca•••••@aurora.example/ })).toBeOnTheScreen();
-    expect(app.platform.records.authenticationPrompts).toEqual(['Confirm the change of PIX key']);
+    expect(app.platform.records.authenticationPrompts).toEqual(['Confirm the new PIX key']);
   });
 
   test('stays when the identity check fails', async () => {
@@ -147,6 +186,16 @@ describe('the PIX key', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/key/);
     expect(screen.queryByText('Check the new key')).toBeNull();
   });
+});
+
+test("the suspension banner opens the company's status", async () => {
+  const company = await createTestCompany(getServer());
+  await company.applyEvent({ type: 'merchant.suspended', reason: 'Unusual activity.' });
+  await renderApp({ user: company.owner });
+
+  await pressButton(/Company suspended: read only/);
+
+  expect(await screen.findByText(/lifts the suspension/)).toBeOnTheScreen();
 });
 
 test('the simulator gives the amount to charge for a net of 300,00 in 3 installments', async () => {

@@ -1,8 +1,24 @@
+import { setTimeout } from 'node:timers/promises';
 import { Hono } from 'hono';
-import { listenOnLoopback } from '../../dev/stack/listenOnLoopback';
+import { listenOnLoopback, type LocalListener } from '../../dev/stack/listenOnLoopback';
 import { PORTS } from '../../dev/stack/settings';
 import { createTestCompany } from '../support/TestCompany';
 import { expect, test } from './support/fixtures';
+
+const RECEIVER_PORT_TIMEOUT_MS = 150_000;
+
+/** The server allows one receiver origin, so a test waits while another worker holds its port. */
+async function acquireReceiver(endpoint: Hono): Promise<LocalListener> {
+  const deadlineMs = Date.now() + RECEIVER_PORT_TIMEOUT_MS;
+  for (;;) {
+    try {
+      return await listenOnLoopback(endpoint, PORTS.webhookReceiver);
+    } catch (error) {
+      if (Date.now() > deadlineMs) throw error;
+      await setTimeout(500);
+    }
+  }
+}
 
 test('creates and revokes an API key', async ({ page, t, server, openApp, capture }) => {
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
@@ -42,7 +58,7 @@ test('adds, tests and removes a webhook', async ({ page, t, server, openApp, cap
   const company = await createTestCompany(server);
   let statusCode: 204 | 500 = 500;
   const endpoint = new Hono().post('*', (http) => http.body(null, statusCode));
-  const receiver = await listenOnLoopback(endpoint, PORTS.webhookReceiver);
+  const receiver = await acquireReceiver(endpoint);
 
   try {
     await openApp(company.owner, '/webhooks');
@@ -78,7 +94,7 @@ test('adds, tests and removes a webhook', async ({ page, t, server, openApp, cap
     await capture('integrations-webhooks');
     await page.getByRole('button', { name: '/loja/' }).click();
     await getButton(t('integrations.webhooks.remove.action')).click();
-    await getButton(t('integrations.webhooks.remove.confirm')).click();
+    await getButton(t('common.actions.remove')).click();
     await expect(page.getByText(t('integrations.webhooks.empty.title'))).toBeVisible();
   } finally {
     receiver.close();

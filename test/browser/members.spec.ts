@@ -19,7 +19,7 @@ test("shows the bakery's team", async ({ page, t, openApp, capture }) => {
   await capture('members-detail');
 });
 
-test('invites, resends, revokes, changes and removes', async ({ page, t, server, openApp, capture }) => {
+test('invites, resends, revokes, changes and removes', async ({ page, t, server, openApp, capture, viewport }) => {
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   const company = await createTestCompany(server, { unitNames: ['Centro', LONG_NAME] });
   const email = `maria.aparecida.${company.id.slice(0, 8)}@example.com`;
@@ -33,6 +33,7 @@ test('invites, resends, revokes, changes and removes', async ({ page, t, server,
   await page.setViewportSize({ width: 320, height: 640 });
   await getButton(t('members.invite.submit')).click();
   await expect(page.getByText(t('errors.unitsRequired'))).toBeInViewport();
+  if (viewport) await page.setViewportSize(viewport);
   await page.getByRole('checkbox', { name: 'Centro' }).click();
   await getButton(t('members.invite.submit')).click();
 

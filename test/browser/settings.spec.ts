@@ -8,11 +8,11 @@ const LONG_NAME =
 test('shows More, Settings and the fees to an owner', async ({ page, t, openApp, capture }) => {
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await openApp('owner', '/more');
-  await expect(getButton(t('settings.more.fees'))).toBeVisible();
+  await expect(getButton(t('fees.title'))).toBeVisible();
   await capture('more-owner');
 
   await getButton(t('settings.title')).click();
-  await expect(getButton(t('settings.apiKeys'))).toBeVisible();
+  await expect(getButton(t('integrations.apiKeys.title'))).toBeVisible();
   await capture('settings-owner');
   await page.getByRole('button', { name: t('settings.language.title') }).click();
   await capture('settings-language');
@@ -38,7 +38,7 @@ test('shows More, Settings and the fees to an owner', async ({ page, t, openApp,
 test('shows an operator only what the role may open', async ({ page, t, openApp, capture }) => {
   await openApp('operator', '/more');
   await expect(page.getByRole('button', { name: t('settings.title') })).toBeVisible();
-  await expect(page.getByText(t('settings.more.fees'))).toBeHidden();
+  await expect(page.getByText(t('fees.title'))).toBeHidden();
   await capture('more-operator');
 });
 
@@ -58,7 +58,7 @@ test('edits the company, its units and its PIX key', async ({ page, server, t, o
   await getButton(t('common.actions.back')).click();
 
   await getButton(t('settings.company.title')).click();
-  await expect(getButton(t('settings.company.close'))).toBeVisible();
+  await expect(getButton(t('account.closeCompany.title'))).toBeVisible();
   await capture('settings-company');
   await page.getByRole('button', { name: t('settings.pixKey.label') }).click();
   await page.getByRole('textbox').fill('caixa@aurora.example');
@@ -88,7 +88,7 @@ test('switches to a company that has no fees yet', async ({ page, server, t, ope
   await expect(page.getByText(t('shell.companyStatus.pending'))).toBeVisible();
 
   await page.getByRole('tab', { name: t('shell.tabs.More') }).click();
-  await page.getByRole('button', { name: t('settings.more.fees') }).click();
+  await page.getByRole('button', { name: t('fees.title') }).click();
   await expect(page.getByText(t('fees.empty.title'))).toBeVisible();
   await capture('fees-empty');
 });

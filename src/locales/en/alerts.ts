@@ -6,10 +6,10 @@ export const alerts: typeof ptBR = {
   markRead: 'Mark as read: {{title}}',
   unread: 'Unread',
   markAllRead: 'Mark all read',
-  allMarkedRead: 'All alerts were marked as read.',
+  allMarkedRead: 'Alerts marked as read',
   empty: {
     title: 'No alerts',
-    message: 'We tell you here when something needs you, such as a refused sale or a device with no signal.',
+    message: 'We tell you here when something needs you, such as a refused sale or an offline device.',
     action: 'See sales',
   },
   noUnread: { title: 'All caught up', message: 'You have read all your alerts.', action: 'See all' },
@@ -18,14 +18,17 @@ export const alerts: typeof ptBR = {
     saleRefunded: { title: 'Sale of {{amount}} refunded', message: 'The amount was returned to the customer.' },
     chargeback: {
       title: 'Chargeback on a sale of {{amount}}',
-      message: 'The customer disputed it with their bank. The amount is withheld during the dispute.',
+      message: 'The customer disputed it with their bank. The amount is withheld until the decision.',
     },
-    disputeWon: { title: 'Dispute of {{amount}} won', message: 'The sale stands again and the amount is yours.' },
+    disputeWon: {
+      title: 'Chargeback of {{amount}} reversed',
+      message: 'The sale stands again and the amount is yours.',
+    },
     refundFailed: {
       title: 'Refund of {{amount}} failed',
       message: 'The refund you asked for did not go through. Check the sale.',
     },
-    deviceOffline: { title: '{{device}} lost its signal', message: 'Check that the device is on and connected.' },
+    deviceOffline: { title: '{{device}} went offline', message: 'Check that the device is on and connected.' },
     feeChanged: {
       title_one: 'One fee changed',
       title_other: '{{count}} fees changed',

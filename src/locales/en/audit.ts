@@ -23,7 +23,7 @@ export const audit: typeof ptBR = {
       submitted: "submitted the company's registration",
       approved: "approved the company's registration",
       rejected: "rejected the company's registration",
-      suspended: "suspended the company's account",
+      suspended: 'suspended the company',
       renamed: 'renamed the company to {{target}}',
       feesChanged: "changed the company's fees",
       pixKeyChanged: "changed the company's PIX key to {{target}}",

@@ -27,7 +27,6 @@ export const common: typeof ptBR = {
     close: 'Close',
     confirm: 'Confirm',
     continue: 'Continue',
-    copy: 'Copy',
     done: 'Done',
     edit: 'Edit',
     export: 'Export',
@@ -36,9 +35,8 @@ export const common: typeof ptBR = {
     save: 'Save',
     search: 'Search',
     seeAll: 'See all',
-    share: 'Share',
   },
-  methods: { credit: 'Credit', debit: 'Debit', pix: 'Pix', slip: 'Slip', transfer: 'Transfer' },
+  methods: { credit: 'Credit', debit: 'Debit', pix: 'PIX', slip: 'Slip', transfer: 'Transfer' },
   roles: { owner: 'Owner', manager: 'Manager', operator: 'Operator' },
   amount: {
     hidden: 'Amount hidden',

@@ -4,9 +4,9 @@ export const fees: typeof ptBR = {
   title: 'Fees and simulator',
   tabs: { simulator: 'Simulator', table: 'Table' },
   empty: {
-    title: 'Your fees come with the approval',
-    message: 'As soon as the company is approved, the table and the simulator appear here.',
-    action: 'Follow the review',
+    title: 'Your fees arrive once you are approved',
+    message: 'The fee table and the simulator will appear here.',
+    action: 'See registration status',
   },
   table: {
     single: 'In full',
@@ -20,7 +20,7 @@ export const fees: typeof ptBR = {
     amountKinds: { gross: 'I will charge', net: 'I want to receive' },
     amountLabels: { gross: 'Sale amount (R$)', net: 'Amount to receive (R$)' },
     resultTitles: { gross: 'Charge the customer', net: 'You receive' },
-    rows: { gross: 'The customer pays', net: 'You receive', fee: 'Fee of {{rate}}' },
+    rows: { gross: 'The customer pays', net: 'You receive', fee: 'Fee ({{rate}})' },
     method: 'Payment method',
     installments: 'Installments',
     noNet: 'At this amount, the fee takes the whole sale. Try a larger amount.',

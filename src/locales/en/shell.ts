@@ -11,7 +11,7 @@ export const shell: typeof ptBR = {
   },
   unreadAlerts: 'Alerts, {{badge}} unread',
   signOut: 'Sign out',
-  sessionEnded: 'Your session has ended.',
+  sessionEnded: 'Your session has ended',
   staleData: 'We could not update this. Tap to try again.',
   offline: {
     banner: 'No internet',
@@ -24,7 +24,7 @@ export const shell: typeof ptBR = {
     pending: 'We are verifying your registration. Once it is approved, you can charge and withdraw.',
     rejected: 'Registration not approved',
     rejectedHint: 'Review the details and submit them again.',
-    suspended: 'Account suspended: read only',
+    suspended: 'Company suspended: read only',
     suspendedHint: 'Charges, withdrawals and payments are blocked.',
     closed: 'This company has been closed.',
   },
@@ -44,7 +44,7 @@ export const shell: typeof ptBR = {
     lifetime: '. It is valid for {{minutes}} minutes.',
     resend: 'Resend code',
     resendIn: 'Resend code in {{time}}',
-    resent: 'We sent a new code.',
+    resent: 'We sent a new code',
   },
   identity: {
     title: 'Confirm it is you',

@@ -4,7 +4,7 @@ export const alerts = {
   markRead: 'Marcar como lido: {{title}}',
   unread: 'Não lido',
   markAllRead: 'Marcar lidos',
-  allMarkedRead: 'Todos os alertas foram marcados como lidos.',
+  allMarkedRead: 'Alertas marcados como lidos',
   empty: {
     title: 'Nenhum alerta',
     message: 'Avisamos aqui quando algo precisar de você, como uma venda recusada ou uma maquininha sem sinal.',
@@ -16,9 +16,9 @@ export const alerts = {
     saleRefunded: { title: 'Venda de {{amount}} estornada', message: 'O valor foi devolvido ao cliente.' },
     chargeback: {
       title: 'Venda de {{amount}} contestada',
-      message: 'O cliente contestou no banco. O valor fica retido durante a disputa.',
+      message: 'O cliente contestou no banco. O valor fica retido até a decisão.',
     },
-    disputeWon: { title: 'Disputa de {{amount}} ganha', message: 'A venda voltou a valer e o valor é seu.' },
+    disputeWon: { title: 'Contestação de {{amount}} revertida', message: 'A venda voltou a valer e o valor é seu.' },
     refundFailed: {
       title: 'O estorno de {{amount}} falhou',
       message: 'O estorno que você pediu não foi concluído. Confira a venda.',
@@ -36,7 +36,7 @@ export const alerts = {
     },
     withdrawalFailed: { title: 'O saque de {{amount}} falhou', message: '{{reason}}. O valor voltou para o saldo.' },
     newPixKeyUsed: {
-      title: 'Saque de {{amount}} para uma chave nova',
+      title: 'Saque de {{amount}} para uma nova chave',
       message: 'Primeiro saque para {{pixKey}}. Confira se você reconhece.',
     },
     billFailed: {
@@ -44,7 +44,7 @@ export const alerts = {
       message: '{{payee}}: a conta não foi paga. O valor voltou para o saldo.',
     },
     newPayeePaid: {
-      title: 'Conta de {{amount}} para um beneficiário novo',
+      title: 'Conta de {{amount}} para um novo beneficiário',
       message: 'Primeiro pagamento para {{payee}}. Confira se você reconhece.',
     },
     billDue: {

@@ -26,7 +26,7 @@ export const audit = {
       submitted: 'enviou o cadastro da empresa',
       approved: 'aprovou o cadastro da empresa',
       rejected: 'não aprovou o cadastro da empresa',
-      suspended: 'suspendeu a conta da empresa',
+      suspended: 'suspendeu a empresa',
       renamed: 'mudou o nome da empresa para {{target}}',
       feesChanged: 'mudou as taxas da empresa',
       pixKeyChanged: 'mudou a chave Pix da empresa para {{target}}',
@@ -45,7 +45,7 @@ export const audit = {
     },
     member: {
       joined: 'entrou na equipe como {{role}}',
-      updated: 'mudou o acesso de {{target}}, que ficou como {{role}}',
+      updated: 'mudou o acesso de {{target}}, que agora é {{role}}',
       removed: 'removeu {{target}} da equipe',
       left: 'saiu da equipe',
     },

@@ -3,7 +3,7 @@ export const devices = {
   count_one: '{{count}} maquininha',
   count_other: '{{count}} maquininhas',
   add: 'Adicionar maquininha',
-  added: 'Maquininha adicionada.',
+  added: 'Maquininha adicionada',
   statuses: { active: 'Ativa', offline: 'Sem sinal', blocked: 'Bloqueada' },
   activeNow: 'ativa agora',
   neverSeen: 'ainda não conectou',
@@ -33,14 +33,14 @@ export const devices = {
   edit: {
     title: 'Editar maquininha',
     moveNotice: 'As próximas vendas entram na nova unidade. As anteriores ficam onde estão.',
-    saved: 'Maquininha atualizada.',
+    saved: 'Maquininha atualizada',
   },
   block: {
     action: 'Bloquear maquininha',
     title: 'Bloquear {{label}}?',
     message: 'Toda venda feita nela será recusada na hora. Você pode desbloquear quando quiser.',
     confirm: 'Bloquear',
-    done: 'Maquininha bloqueada.',
+    done: 'Maquininha bloqueada',
   },
-  unblock: { action: 'Desbloquear maquininha', done: 'Maquininha desbloqueada.' },
+  unblock: { action: 'Desbloquear maquininha', done: 'Maquininha desbloqueada' },
 };

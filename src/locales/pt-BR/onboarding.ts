@@ -53,21 +53,22 @@ export const onboarding = {
     retake: 'Tirar outra',
     submit: 'Enviar cadastro',
     uploadFailed: 'O envio não terminou. Suas respostas e o documento continuam aqui: tente de novo.',
-    purpose: 'Apagamos a foto após a verificação.',
+    purpose: 'A foto é apagada após a verificação.',
   },
   review: {
     titles: {
       pending: 'Cadastro em análise',
       active: 'Cadastro aprovado',
       rejected: 'Cadastro não aprovado',
-      suspended: 'Conta suspensa',
+      suspended: 'Empresa suspensa',
       closed: 'Empresa encerrada',
     },
     messages: {
       pending: 'O resultado aparece aqui assim que sair. Enquanto isso, você já pode conhecer o app.',
       active: 'Tudo pronto. Você já pode cobrar, sacar e pagar contas.',
       rejected: 'Corrija o que for preciso e envie de novo. Suas respostas continuam salvas.',
-      suspended: 'Você continua vendo vendas e extrato, mas cobranças, saques e pagamentos estão bloqueados.',
+      suspended:
+        'Você continua vendo vendas e extrato, mas cobranças, saques e pagamentos estão bloqueados até o serviço de pagamentos liberar a empresa.',
       closed: 'Esta empresa não faz mais cobranças, saques nem pagamentos.',
     },
     steps: {
@@ -75,7 +76,7 @@ export const onboarding = {
       verification: 'Verificação dos dados',
       inProgress: 'Em andamento',
       finished: 'Concluída',
-      approval: 'Conta liberada',
+      approval: 'Empresa liberada',
       afterApproval: 'Cobranças, saques e pagamento de contas',
     },
     reason: 'Motivo',
@@ -85,11 +86,6 @@ export const onboarding = {
   invitation: {
     title: '{{company}} convidou você',
     subtitle: 'Ao aceitar, você entra para a equipe com este acesso:',
-    roles: {
-      owner: 'Faz tudo, inclusive mexer no dinheiro e na equipe.',
-      manager: 'Vê vendas, taxas e relatórios, faz saques e paga contas.',
-      operator: 'Vê as vendas, cria cobranças e emite comprovantes.',
-    },
     accept: 'Aceitar convite',
     accepted: 'Você entrou para a equipe',
     decline: 'Recusar',

@@ -9,7 +9,7 @@ export const shell = {
   },
   unreadAlerts: 'Alertas, não lidos: {{badge}}',
   signOut: 'Sair da conta',
-  sessionEnded: 'Sua sessão foi encerrada.',
+  sessionEnded: 'Sua sessão foi encerrada',
   staleData: 'Não foi possível atualizar. Toque para tentar de novo.',
   offline: {
     banner: 'Sem internet',
@@ -23,7 +23,7 @@ export const shell = {
     pending: 'Estamos verificando seu cadastro. Depois da aprovação, você já pode cobrar e sacar.',
     rejected: 'Cadastro não aprovado',
     rejectedHint: 'Revise os dados e envie de novo.',
-    suspended: 'Conta suspensa: somente consulta',
+    suspended: 'Empresa suspensa: somente consulta',
     suspendedHint: 'Cobranças, saques e pagamentos estão bloqueados.',
     closed: 'Esta empresa foi encerrada.',
   },
@@ -43,7 +43,7 @@ export const shell = {
     lifetime: '. Ele vale por {{minutes}} minutos.',
     resend: 'Reenviar código',
     resendIn: 'Reenviar código em {{time}}',
-    resent: 'Enviamos um novo código.',
+    resent: 'Enviamos um novo código',
   },
   identity: {
     title: 'Confirme que é você',

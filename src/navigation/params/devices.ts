@@ -1,6 +1,6 @@
 export type DevicesParams = {
   Devices: undefined;
-  AddDevice: undefined;
+  AddDevice: { serial: string } | undefined;
   DeviceDetail: { deviceId: string };
   EditDevice: { deviceId: string };
 };

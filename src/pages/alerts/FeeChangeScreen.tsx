@@ -37,7 +37,11 @@ export function FeeChangeScreen(): ReactElement {
     <Screen
       title={t('alerts.feeChange.title')}
       footer={
-        <Button variant="secondary" label={t('alerts.feeChange.seeFees')} onPress={() => navigation.navigate('Fees')} />
+        <Button
+          variant="secondary"
+          label={t('alerts.feeChange.seeFees')}
+          onPress={() => navigation.navigate('Fees', { tab: 'table' })}
+        />
       }
     >
       <OfflineBanner updatedAt={alertQuery.updatedAt} />

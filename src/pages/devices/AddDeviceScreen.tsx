@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
 import { operations } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { useCompany } from '@/hooks/useCompany';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useOperation } from '@/hooks/useOperation';
+import type { AppRoute } from '@/navigation/types';
 import { showToast } from '@/store/toast';
 
 import { DeviceFields } from './components/DeviceFields';
@@ -20,12 +22,13 @@ import { useRevealUnit } from './hooks/useRevealUnit';
 export function AddDeviceScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { params } = useRoute<AppRoute<'AddDevice'>>();
   const revealUnit = useRevealUnit();
   const { activeUnits, selectedUnit } = useCompany();
   const defaultUnit = activeUnits.find((unit) => unit.id === selectedUnit?.id) ?? activeUnits[0] ?? selectedUnit;
   const form = useForm({
     resolver: zodResolver(operations.addDevice.request),
-    defaultValues: { serial: '', label: '', unitId: defaultUnit?.id ?? '' },
+    defaultValues: { serial: params?.serial ?? '', label: '', unitId: defaultUnit?.id ?? '' },
   });
   const discardSheet = useDiscardConfirmation(form.formState.isDirty);
   const addDevice = useOperation('addDevice');
@@ -53,7 +56,7 @@ export function AddDeviceScreen(): ReactElement {
         label={t('devices.fields.serial')}
         hint={t('devices.fields.serialHint')}
         icon="barcode-outline"
-        autoFocus
+        autoFocus={params === undefined}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -89,7 +89,7 @@ function RemoveEndpointButton({ endpoint }: { endpoint: WebhookEndpoint }): Reac
           request={{ endpointId: endpoint.id }}
           title={t('integrations.webhooks.remove.title')}
           message={t('integrations.webhooks.remove.message')}
-          confirmLabel={t('integrations.webhooks.remove.confirm')}
+          confirmLabel={t('common.actions.remove')}
           successMessage={t('integrations.webhooks.remove.done')}
           onClose={() => setIsConfirming(false)}
           onSuccess={() => navigation.popTo('Webhooks')}

@@ -27,7 +27,7 @@ export function CompanySettingsScreen(): ReactElement {
       <TextLink
         className="mt-auto self-center"
         tone="negative"
-        label={t('settings.company.close')}
+        label={t('account.closeCompany.title')}
         onPress={() => navigation.navigate('CloseCompany')}
       />
     </Screen>

@@ -67,11 +67,7 @@ function CompanySection(): ReactElement {
           onPress={() => navigation.navigate('Fees', { tab: 'table' })}
         />
         {can('viewAuditLog') && (
-          <MenuRow
-            icon="reader-outline"
-            title={t('settings.auditLog')}
-            onPress={() => navigation.navigate('AuditLog')}
-          />
+          <MenuRow icon="reader-outline" title={t('audit.title')} onPress={() => navigation.navigate('AuditLog')} />
         )}
       </RowGroup>
     </>
@@ -86,10 +82,14 @@ function IntegrationsSection(): ReactElement {
     <>
       <SectionHeader size="small" title={t('settings.sections.integrations')} />
       <RowGroup>
-        <MenuRow icon="key-outline" title={t('settings.apiKeys')} onPress={() => navigation.navigate('ApiKeys')} />
+        <MenuRow
+          icon="key-outline"
+          title={t('integrations.apiKeys.title')}
+          onPress={() => navigation.navigate('ApiKeys')}
+        />
         <MenuRow
           icon="git-network-outline"
-          title={t('settings.webhooks')}
+          title={t('integrations.webhooks.title')}
           onPress={() => navigation.navigate('Webhooks')}
         />
       </RowGroup>
@@ -108,13 +108,13 @@ function UserSection(): ReactElement {
       <RowGroup>
         <MenuRow
           icon="person-circle-outline"
-          title={t('settings.account')}
+          title={t('account.title')}
           subtitle={user.email}
           onPress={() => navigation.navigate('Account')}
         />
         <MenuRow
           icon="shield-checkmark-outline"
-          title={t('settings.privacy')}
+          title={t('privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
         <LanguageRow />

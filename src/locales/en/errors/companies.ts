@@ -1,7 +1,7 @@
 import type { companiesErrors as ptBR } from '@/locales/pt-BR/errors/companies';
 
 export const companiesErrors: typeof ptBR = {
-  taxIdInUse: 'Another company already has this CPF or CNPJ. Check the number, or ask its owner for an invitation.',
+  taxIdInUse: 'Another company already has this CNPJ or CPF. Check the number, or ask its owner for an invitation.',
   documentTooLarge: 'The file is over 10 MB. Choose a smaller one, or take a photo of the document.',
   unsupportedDocument: 'We could not read this file. Send a photo (JPEG, PNG or HEIC) or a PDF.',
   companyAlreadySubmitted: 'This company has already been submitted. Follow its status on Home.',

@@ -3,7 +3,7 @@ import type { integrationsErrors as ptBR } from '@/locales/pt-BR/errors/integrat
 export const integrationsErrors: typeof ptBR = {
   apiKeyLimitReached: 'You already have 20 active keys. Revoke one you no longer use to create another.',
   invalidWebhookUrl:
-    'Enter a public address that starts with https://, with no user name or password. Example: https://yourshop.com/webhooks',
+    'Enter a public address that starts with https://, with no user name or password. Example: https://yourstore.com/webhooks',
   webhookAlreadyAdded: 'This address has already been added. To get a new secret, remove it and add it again.',
-  webhookLimitReached: 'You already have 5 addresses. Remove one to add another.',
+  webhookLimitReached: 'You already have 5 webhooks. Remove one to add another.',
 };

@@ -1,5 +1,5 @@
 export const companiesErrors = {
-  taxIdInUse: 'Este CPF ou CNPJ já está em outra empresa. Confira o número ou peça um convite ao proprietário dela.',
+  taxIdInUse: 'Este CNPJ ou CPF já está em outra empresa. Confira o número ou peça um convite ao proprietário dela.',
   documentTooLarge: 'O arquivo passa de 10 MB. Escolha um menor ou tire uma foto do documento.',
   unsupportedDocument: 'Não conseguimos ler este arquivo. Envie uma foto (JPEG, PNG ou HEIC) ou um PDF.',
   companyAlreadySubmitted: 'O cadastro desta empresa já foi enviado. Acompanhe a situação na tela inicial.',

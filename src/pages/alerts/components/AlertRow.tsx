@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Badge, Icon, IconButton, IconCircle, Text } from '@/components/ui';
+import { Icon, IconButton, IconCircle, Text } from '@/components/ui';
 import { useAlertPresentation } from '@/hooks/useAlertPresentation';
 import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -27,8 +27,15 @@ export function AlertRow({ alert }: { alert: Alert }): ReactElement {
         <Text variant="caption" tone="secondary">
           {message}
         </Text>
-        <View className="mt-0.5 min-h-[22px] flex-row items-center gap-2">
-          {!alert.read && <Badge tone="positive" label={t('alerts.unread')} />}
+        <View className="mt-0.5 flex-row items-center gap-1.5">
+          {!alert.read && (
+            <>
+              <View className="h-2 w-2 rounded-full bg-info" />
+              <Text variant="small" weight="semibold" tone="info">
+                {t('alerts.unread')}
+              </Text>
+            </>
+          )}
           <Text variant="small" tone="secondary" numberOfLines={1} className="flex-1">
             {joinTextParts([formatTime(alert.createdAt), unitName])}
           </Text>

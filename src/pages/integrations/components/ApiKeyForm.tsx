@@ -96,7 +96,7 @@ function UnitScopeField({ value, onChange, error }: UnitScopeFieldProps): ReactE
 
   return (
     <>
-      <Field label={t('integrations.apiKeys.units')}>
+      <Field label={t('settings.units.title')}>
         <OptionList
           options={[
             {

@@ -50,7 +50,7 @@ export function ApiKeySheet({ apiKey, onClose }: { apiKey: ApiKey; onClose: () =
           label={t('integrations.apiKeys.permissions')}
           value={apiKey.scopes.map((scope) => t(`integrations.apiKeys.scopes.${scope}.label`)).join(', ')}
         />
-        <DetailRow label={t('integrations.apiKeys.units')} value={formatUnitNames(apiKey.unitIds)} />
+        <DetailRow label={t('settings.units.title')} value={formatUnitNames(apiKey.unitIds)} />
         <DetailRow label={t('integrations.apiKeys.createdAt')} value={formatRelativeDateTime(apiKey.createdAt)} />
         <DetailRow
           label={t('integrations.apiKeys.lastUse')}

@@ -9,7 +9,6 @@ import { useCompany } from '@/hooks/useCompany';
 
 type MemberAccess = Pick<Member, 'role' | 'unitIds'>;
 
-/** Each role's description builds on the previous one. */
 const ROLES_BY_PRIVILEGE: Role[] = ['operator', 'manager', 'owner'];
 
 /** The role and units of the enclosing form. `savedAccess` is absent for an invitation. */
@@ -40,7 +39,7 @@ export function AccessFields({ savedAccess }: { savedAccess?: MemberAccess }): R
       )}
       {!isOwner && units.length > 1 && (
         <UnitChecklist
-          label={t('members.units')}
+          label={t('settings.units.title')}
           value={unitIds.field.value}
           onChange={unitIds.field.onChange}
           savedUnitIds={savedAccess?.unitIds}

@@ -73,7 +73,7 @@ export function InvitationSheet({ invitation, isExpired, onClose }: InvitationSh
       <DetailCard>
         <DetailRow variant="stacked" label={t('members.invite.email')} value={invitation.email} />
         <DetailRow label={t('members.role')} value={roleName} />
-        {unitNames !== null && <DetailRow label={t('members.units')} value={unitNames} />}
+        {unitNames !== null && <DetailRow label={t('settings.units.title')} value={unitNames} />}
         <DetailRow
           label={t(isExpired ? 'members.invitations.expiredAt' : 'members.invitations.expiresAt')}
           value={formatRelativeDateTime(invitation.expiresAt)}

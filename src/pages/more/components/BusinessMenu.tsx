@@ -22,21 +22,17 @@ export function BusinessMenu(): ReactElement {
         {can('manageDevices') && (
           <MenuRow
             icon="phone-portrait-outline"
-            title={t('settings.more.devices')}
+            title={t('devices.title')}
             trailing={offlineCount > 0 && <Badge label={t('settings.more.offlineDevices', { total: offlineCount })} />}
             onPress={() => navigation.navigate('Devices')}
           />
         )}
         {can('manageMembers') && (
-          <MenuRow
-            icon="people-outline"
-            title={t('settings.more.members')}
-            onPress={() => navigation.navigate('Members')}
-          />
+          <MenuRow icon="people-outline" title={t('members.title')} onPress={() => navigation.navigate('Members')} />
         )}
         <MenuRow
           icon="notifications-outline"
-          title={t('settings.more.alerts')}
+          title={t('alerts.title')}
           trailing={
             badge && <Badge tone="negative" label={t('settings.more.unreadAlerts', { count: alerts.length, badge })} />
           }

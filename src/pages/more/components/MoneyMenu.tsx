@@ -40,7 +40,7 @@ export function MoneyMenu(): ReactElement {
       <RowGroup>
         <MenuRow
           icon="calendar-outline"
-          title={t('settings.more.receivables')}
+          title={t('receivables.title')}
           onPress={() => navigation.navigate('Receivables')}
         />
         <MenuRow
@@ -54,11 +54,7 @@ export function MoneyMenu(): ReactElement {
           trailing={dueBillsLabel && <Badge tone="warning" label={dueBillsLabel} />}
           onPress={() => navigation.navigate('Bills')}
         />
-        <MenuRow
-          icon="calculator-outline"
-          title={t('settings.more.fees')}
-          onPress={() => navigation.navigate('Fees')}
-        />
+        <MenuRow icon="calculator-outline" title={t('fees.title')} onPress={() => navigation.navigate('Fees')} />
       </RowGroup>
     </>
   );

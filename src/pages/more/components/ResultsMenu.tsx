@@ -17,19 +17,19 @@ export function ResultsMenu(): ReactElement {
         {can('viewFinances') && (
           <MenuRow
             icon="stats-chart-outline"
-            title={t('settings.more.reports')}
+            title={t('reports.title')}
             onPress={() => navigation.navigate('Reports')}
           />
         )}
         <MenuRow
           icon="moon-outline"
-          title={t('settings.more.dailyClosing')}
+          title={t('reports.closing.title')}
           onPress={() => navigation.navigate('DailyClosing')}
         />
         {can('viewFinances') && (
           <MenuRow
             icon="trending-up-outline"
-            title={t('settings.more.cashForecast')}
+            title={t('reports.forecast.title')}
             onPress={() => navigation.navigate('CashForecast')}
           />
         )}

@@ -49,8 +49,8 @@ export function AccountMenu(): ReactElement {
             title={t('settings.companies.invitations')}
             onPress={() => openRoute('InvitationOffer')}
           />
-          <MenuRow icon="person-circle-outline" title={t('settings.account')} onPress={() => openRoute('Account')} />
-          <MenuRow icon="shield-checkmark-outline" title={t('settings.privacy')} onPress={() => openRoute('Privacy')} />
+          <MenuRow icon="person-circle-outline" title={t('account.title')} onPress={() => openRoute('Account')} />
+          <MenuRow icon="shield-checkmark-outline" title={t('privacy.title')} onPress={() => openRoute('Privacy')} />
         </RowGroup>
       </Sheet>
     </>

@@ -67,7 +67,7 @@ export function InvitationDetail({ invitation }: { invitation: InvitationOffer }
         <ListRow
           leading={<IconCircle icon="person-outline" />}
           title={t(`common.roles.${role}`)}
-          subtitle={t(`onboarding.invitation.roles.${role}`)}
+          subtitle={t(`members.roleDescriptions.${role}`)}
         />
         <ListRow
           leading={<IconCircle icon="storefront-outline" />}

@@ -28,9 +28,7 @@ export function ActiveUnitRow({ unit }: { unit: Unit }): ReactElement {
       <ListRow
         leading={<IconCircle icon="storefront-outline" />}
         title={unit.name}
-        subtitle={
-          deviceCount === 0 ? t('settings.units.noDevices') : t('settings.units.deviceCount', { count: deviceCount })
-        }
+        subtitle={deviceCount === 0 ? t('settings.units.noDevices') : t('devices.count', { count: deviceCount })}
         hasChevron={!isReadOnly}
         onPress={isReadOnly ? undefined : () => setIsEditing(true)}
       />
