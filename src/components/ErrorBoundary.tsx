@@ -1,6 +1,9 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppServices } from '@/hooks/useAppServices';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
 import { ErrorState, Screen } from './ui';
 
 interface ErrorBoundaryProps {
@@ -25,10 +28,25 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
 function ErrorScreen({ onBack, onRetry }: { onBack?: () => void; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { liveStore, storedCopies } = useAppServices();
+  const isOffline = useIsOffline();
+
+  // A stored copy renders before its listener opens, so one that causes the error would never be replaced.
+  function retryWithServerData(): void {
+    if (!isOffline) {
+      storedCopies.discardAll();
+      liveStore.saveAll();
+    }
+    onRetry();
+  }
 
   return (
     <Screen header={onBack ? 'back' : 'none'} onBack={onBack}>
-      <ErrorState title={t('shell.screenError.title')} message={t('shell.screenError.message')} onRetry={onRetry} />
+      <ErrorState
+        title={t('shell.screenError.title')}
+        message={t('shell.screenError.message')}
+        onRetry={retryWithServerData}
+      />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { hasErrorCode } from '@/lib/hasErrorCode';
 import type { QueryResult } from '@/lib/queryResult';
 
 import { Banner, EmptyState, ErrorState } from './ui';
@@ -40,7 +41,9 @@ export function QueryFailure({ query }: { query: QueryResult<unknown> }): ReactE
   const getErrorMessage = useErrorMessage();
   const retry = (): void => void query.refetch();
 
-  if (query.error !== null) return <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />;
+  if (query.error !== null && !hasErrorCode(query.error, 'offline')) {
+    return <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />;
+  }
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -1,10 +1,10 @@
 import type { account as ptBR } from '../pt-BR/account';
 
 export const account: typeof ptBR = {
-  title: 'My account',
+  title: 'Account and security',
   lock: {
     greeting: 'Hello, {{name}}',
-    message: 'For your security, Vintém locks after {{minutes}} minutes off the screen.',
+    message: 'We locked the app for your security. Confirm it is you to continue.',
     prompt: 'Unlock Vintém',
     unlock: 'Unlock',
     unlockWith: { biometrics: 'Unlock with biometrics', passcode: 'Unlock with PIN' },
@@ -23,7 +23,7 @@ export const account: typeof ptBR = {
   },
   signOutEverywhere: {
     title: 'Sign out of all phones',
-    subtitle: 'For when you lose or lend a phone',
+    subtitle: 'Use it if you lose a phone',
     question: 'Sign out of all phones?',
     message:
       'Your account is signed out at once on every phone, including this one. If someone may know your password, change it too.',
@@ -33,7 +33,7 @@ export const account: typeof ptBR = {
   data: {
     title: 'Your data',
     export: 'Get a copy of my data',
-    exportHint: 'Profile, companies and activity, in one file',
+    exportHint: 'Profile, companies and activity',
     exporting: 'Preparing the file',
     fileName: 'vintem-my-data-{{date}}.json',
   },

@@ -4,7 +4,7 @@ export const privacy: typeof ptBR = {
   title: 'Privacy',
   heading: 'Your data, in plain sight',
   summary: 'We keep only what you need to sell and get paid. The app has no ads and no tracking tools.',
-  openAccount: 'Open My account',
+  openAccount: 'Open Account and security',
   sections: {
     collected: {
       title: 'What we keep, and why',
@@ -65,7 +65,7 @@ export const privacy: typeof ptBR = {
       items: [
         {
           label: 'See, correct and delete',
-          text: 'In My account you can get a copy of your data, correct your name and delete your account. A company’s only owner first makes someone else an owner or closes it.',
+          text: 'In Account and security you can get a copy of your data, correct your name and delete your account. A company’s only owner first makes someone else an owner or closes it.',
         },
         { label: 'Complain', text: 'You can turn to the ANPD, which oversees data protection in Brazil.' },
       ],

@@ -1,8 +1,8 @@
 export const account = {
-  title: 'Minha conta',
+  title: 'Conta e segurança',
   lock: {
     greeting: 'Olá, {{name}}',
-    message: 'Para sua segurança, o Vintém é bloqueado depois de {{minutes}} minutos fora da tela.',
+    message: 'Bloqueamos o app para sua segurança. Confirme que é você para continuar.',
     prompt: 'Desbloquear o Vintém',
     unlock: 'Desbloquear',
     unlockWith: { biometrics: 'Desbloquear com biometria', passcode: 'Desbloquear com o PIN' },
@@ -21,7 +21,7 @@ export const account = {
   },
   signOutEverywhere: {
     title: 'Sair de todos os celulares',
-    subtitle: 'Para quando perder ou emprestar um aparelho',
+    subtitle: 'Use se perder um aparelho',
     question: 'Sair de todos os celulares?',
     message:
       'Sua conta é desconectada na hora em todos os celulares, inclusive neste. Se alguém pode saber a sua senha, troque a senha também.',
@@ -31,7 +31,7 @@ export const account = {
   data: {
     title: 'Seus dados',
     export: 'Baixar uma cópia dos meus dados',
-    exportHint: 'Perfil, empresas e atividade, em um arquivo',
+    exportHint: 'Perfil, empresas e atividade',
     exporting: 'Preparando o arquivo',
     fileName: 'vintem-meus-dados-{{date}}.json',
   },

@@ -2,7 +2,7 @@ export const privacy = {
   title: 'Privacidade',
   heading: 'Seus dados, às claras',
   summary: 'Guardamos só o necessário para você vender e receber. O app não tem anúncios nem ferramentas de rastreio.',
-  openAccount: 'Abrir Minha conta',
+  openAccount: 'Abrir Conta e segurança',
   sections: {
     collected: {
       title: 'O que guardamos e por quê',
@@ -63,7 +63,7 @@ export const privacy = {
       items: [
         {
           label: 'Ver, corrigir e excluir',
-          text: 'Em Minha conta você baixa uma cópia dos seus dados, corrige seu nome e exclui a conta. Quem é o único proprietário de uma empresa passa antes esse papel a alguém ou a encerra.',
+          text: 'Em Conta e segurança você baixa uma cópia dos seus dados, corrige seu nome e exclui a conta. Quem é o único proprietário de uma empresa passa antes esse papel a alguém ou a encerra.',
         },
         { label: 'Reclamar', text: 'Você pode recorrer à ANPD, que fiscaliza a proteção de dados no Brasil.' },
       ],

@@ -29,6 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen
+      title={t('account.deleteAccount.title')}
       onRefresh={companiesQuery.refetch}
       footer={
         <IrreversibleActionButton

@@ -34,6 +34,8 @@ export interface StoredCopies {
   write(copy: StoredCopy): void;
   /** Erases the copy with this key, and all company data. */
   eraseAfterDenial(key: string): void;
+  /** Erases every copy, and keeps storing new ones. */
+  discardAll(): void;
   /** Erases everything, including the encryption key. */
   erase(): void;
   flush(): Promise<void>;
@@ -124,6 +126,7 @@ export function createStoredCopies(cipher: Cipher): StoredCopies {
       flushTimer ??= setTimeout(flush, FLUSH_DELAY_MS);
     },
     eraseAfterDenial: (key) => eraseCopies((copy) => copy.key === key || copy.accessKey !== null),
+    discardAll: () => eraseCopies(() => true),
     erase() {
       userId = null;
       currentAccessKey = null;

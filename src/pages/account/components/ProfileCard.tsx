@@ -27,7 +27,7 @@ export function ProfileCard(): ReactElement {
       </View>
       <Button
         variant="pill"
-        icon="pencil-outline"
+        icon="create-outline"
         label={t('account.profile.editName')}
         onPress={() => setIsEditingName(true)}
       />
