@@ -5,7 +5,7 @@ import { integrationErrorCodes } from './integrations/errors';
 import { payoutErrorCodes } from './payouts/errors';
 import { saleErrorCodes } from './sales/errors';
 
-export const generalErrorCodes = [
+const generalErrorCodes = [
   ...parseErrorCodes,
   'required',
   'nameTooLong',

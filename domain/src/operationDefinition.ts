@@ -2,24 +2,22 @@ import type { z } from 'zod';
 import type { Permission } from './permissions';
 
 /** A deployed callable function. Related operations share one, and so share its warm instances. */
-export const callableNames = [
-  'sendCode',
-  'verifyCode',
-  'manageAccount',
-  'manageCompany',
-  'manageMember',
-  'manageDevice',
-  'createCharge',
-  'computeFees',
-  'requestWithdrawal',
-  'payBill',
-  'refundSale',
-  'reconcileEntries',
-  'manageApiKey',
-  'manageWebhook',
-  'writeAudit',
-] as const;
-export type CallableName = (typeof callableNames)[number];
+export type CallableName =
+  | 'sendCode'
+  | 'verifyCode'
+  | 'manageAccount'
+  | 'manageCompany'
+  | 'manageMember'
+  | 'manageDevice'
+  | 'createCharge'
+  | 'computeFees'
+  | 'requestWithdrawal'
+  | 'payBill'
+  | 'refundSale'
+  | 'reconcileEntries'
+  | 'manageApiKey'
+  | 'manageWebhook'
+  | 'writeAudit';
 
 /**
  * Who may call: anyone (`public`), a password sign-in (`password`), a code-verified user (`user`),

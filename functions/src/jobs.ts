@@ -1,6 +1,6 @@
 import { accountJobs } from './accounts';
-import { companyJobs } from './companies';
 import type { Job } from './core/job';
+import { deviceJobs } from './devices';
 import { integrationJobs } from './integrations';
 import { monitoringJobs } from './monitoring';
 import { payoutJobs } from './payouts';
@@ -9,7 +9,7 @@ import { saleJobs } from './sales';
 export const jobs = {
   ...saleJobs,
   ...accountJobs,
-  ...companyJobs,
+  ...deviceJobs,
   ...payoutJobs,
   ...integrationJobs,
   ...monitoringJobs,

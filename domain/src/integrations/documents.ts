@@ -1,3 +1,6 @@
+import type { PayoutStatus } from '../payouts/documents';
+import type { SaleStatus } from '../sales/documents';
+
 /** Every key has `read`. */
 export const apiScopes = ['read', 'charges', 'reconcile'] as const;
 export type ApiScope = (typeof apiScopes)[number];
@@ -23,21 +26,7 @@ export interface WebhookEndpoint {
   createdAt: string;
 }
 
-export const webhookEventTypes = [
-  'sale.pending',
-  'sale.approved',
-  'sale.refused',
-  'sale.refunded',
-  'sale.chargeback',
-  'sale.expired',
-  'receivable.settled',
-  'payout.requested',
-  'payout.processing',
-  'payout.paid',
-  'payout.failed',
-  'test',
-] as const;
-export type WebhookEventType = (typeof webhookEventTypes)[number];
+type WebhookEventType = `sale.${SaleStatus}` | 'receivable.settled' | `payout.${PayoutStatus}` | 'test';
 
 /** One event for one endpoint. */
 export interface WebhookDelivery {

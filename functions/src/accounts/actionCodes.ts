@@ -1,16 +1,12 @@
-import {
-  DomainError,
-  formatCents,
-  formatPixKey,
-  hasPermission,
-  type Permission,
-  type ProtectedAction,
-} from '@vintem/domain';
+import { DomainError, formatCents, formatPixKey, type Permission, type ProtectedAction } from '@vintem/domain';
 import type { Handler } from '../callables/handler';
-import type { MemberContext } from '../core/context';
+import { assertPermission } from '../core/access';
+import type { MemberContext, UserContext } from '../core/context';
 import { consumeCode, issueCode, type CodeScope } from './emailCodes';
 import { EMAIL_TEXTS } from './emailTexts';
 import { sendCodeEmail } from './sendCodeEmail';
+
+type ActionContext = UserContext & Pick<MemberContext, 'company'>;
 
 const PERMISSION_BY_ACTION: Record<ProtectedAction['kind'], Permission> = {
   withdrawToNewKey: 'sendPayout',
@@ -19,10 +15,7 @@ const PERMISSION_BY_ACTION: Record<ProtectedAction['kind'], Permission> = {
 };
 
 export const sendActionCode: Handler<'sendActionCode'> = async (context, { action }) => {
-  const permission = PERMISSION_BY_ACTION[action.kind];
-  if (!hasPermission(context.actor.role, permission)) {
-    throw new DomainError('permissionDenied', { message: `${action.kind} requires ${permission}` });
-  }
+  assertPermission(context.actor, PERMISSION_BY_ACTION[action.kind]);
 
   const { email, language } = context.user;
   const { subject, heading, footnote } = EMAIL_TEXTS[language].action;
@@ -38,7 +31,7 @@ export const sendActionCode: Handler<'sendActionCode'> = async (context, { actio
  * code through their `idempotencyKey`.
  */
 export async function consumeActionCode(
-  context: MemberContext,
+  context: ActionContext,
   action: ProtectedAction,
   code: string | null | undefined,
   idempotencyKey?: string,
@@ -49,7 +42,7 @@ export async function consumeActionCode(
   await consumeCode(context, getActionScope(context, action), code, { param: 'actionCode', idempotencyKey });
 }
 
-function getActionScope({ user, company }: MemberContext, action: ProtectedAction): CodeScope {
+function getActionScope({ user, company }: ActionContext, action: ProtectedAction): CodeScope {
   return { email: user.email, purpose: action.kind, binding: [user.id, company.id, ...getActionValues(action)] };
 }
 
@@ -64,7 +57,7 @@ function getActionValues(action: ProtectedAction): string[] {
   }
 }
 
-function describeAction({ user, company }: MemberContext, action: ProtectedAction): string {
+function describeAction({ user, company }: ActionContext, action: ProtectedAction): string {
   const texts = EMAIL_TEXTS[user.language].action;
   switch (action.kind) {
     case 'withdrawToNewKey':

@@ -1,8 +1,8 @@
 import { openPayoutStatuses, sumBy, type CompanyOpenItems } from '@vintem/domain';
 import type { Handler } from '../callables/handler';
+import { runAggregations } from '../core/aggregations';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/references';
-import { runAggregations } from '../monitoring/aggregations';
 import { COLLECTION_BY_PAYOUT_KIND } from '../payouts/payoutReferences';
 
 export const getCompanyOpenItems: Handler<'getCompanyOpenItems'> = async (context) => {

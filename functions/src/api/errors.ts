@@ -1,16 +1,10 @@
-import {
-  DomainError,
-  MAX_AMOUNT_CENTS,
-  MAX_DESCRIPTION_LENGTH,
-  MAX_NAME_LENGTH,
-  isErrorCode,
-  type ErrorCode,
-} from '@vintem/domain';
+import { DomainError, MAX_AMOUNT_CENTS, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, type ErrorCode } from '@vintem/domain';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { z } from 'zod';
 import { getErrorFields } from '../core/logger';
+import { toDomainError } from '../core/parseInput';
 import type { ApiEnvironment } from './environment';
 
 const UNAVAILABLE_RETRY_SECONDS = 2;
@@ -89,13 +83,13 @@ export function handleError(error: Error, http: Context<ApiEnvironment>): Respon
 }
 
 /** Describes the first invalid parameter. */
-export function toValidationError({ issues: [issue] }: z.ZodError): DomainError {
+export function toValidationError(error: z.ZodError): DomainError {
+  const [issue] = error.issues;
   if (issue?.code === 'unrecognized_keys') {
     const param = [...issue.path, issue.keys[0]].join('.');
     return new DomainError('invalidRequest', { param, message: `${param} is not a known parameter` });
   }
-  const param = issue?.path.join('.') || null;
-  const code = isErrorCode(issue?.message) ? issue.message : 'invalidRequest';
+  const { code, param } = toDomainError(error);
   return new DomainError(code, {
     param,
     message: `${param ?? 'body'}: ${REQUIREMENT_BY_CODE[code] ?? issue?.message}`,

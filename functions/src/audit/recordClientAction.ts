@@ -1,5 +1,5 @@
-import { DomainError, hasPermission, isCalendarDate, type AuditEvent, type OperationRequest } from '@vintem/domain';
-import { assertUnitAccess } from '../core/access';
+import { DomainError, isCalendarDate, type AuditEvent, type OperationRequest } from '@vintem/domain';
+import { assertPermission, assertUnitAccess } from '../core/access';
 import { runAtomically } from '../core/atomicWrite';
 import type { MemberContext } from '../core/context';
 import { getCollection, readAll } from '../core/references';
@@ -24,7 +24,7 @@ async function resolveTarget(
     case 'receipt.shared':
       return resolveReceipt(context, target);
     case 'export.created':
-      assertCanViewFinances(context);
+      assertPermission(context.actor, 'viewFinances');
       return {};
     case 'closing.shared':
       if (isCalendarDate(target)) return {};
@@ -50,12 +50,7 @@ async function resolveReceipt(context: MemberContext, target: string): Promise<T
   const bill = billSnapshot.data();
   const payout = withdrawal ?? bill ?? refundSnapshot.data();
   if (!payout) throw new DomainError('notFound', { message: `No sale or payout ${target}`, param: 'target' });
-  assertCanViewFinances(context);
+  assertPermission(context.actor, 'viewFinances');
   assertUnitAccess(context.actor, payout.unitId);
   return { amountCents: payout.amountCents, targetLabel: withdrawal?.pixKeyDisplay ?? bill?.payee };
-}
-
-function assertCanViewFinances({ actor }: MemberContext): void {
-  if (hasPermission(actor.role, 'viewFinances')) return;
-  throw new DomainError('permissionDenied', { message: `The ${actor.role} role lacks viewFinances` });
 }

@@ -1,5 +1,17 @@
-import { DomainError, hasUnitAccess, type Company } from '@vintem/domain';
+import {
+  DomainError,
+  hasPermission,
+  hasUnitAccess,
+  isCompanyReadOnly,
+  type Company,
+  type Permission,
+} from '@vintem/domain';
 import type { Actor } from './context';
+
+export function assertPermission(actor: Actor, permission: Permission): void {
+  if (hasPermission(actor.role, permission)) return;
+  throw new DomainError('permissionDenied', { message: `The ${actor.role} role lacks ${permission}` });
+}
 
 export function assertUnitAccess(actor: Actor, unitId: string | null): void {
   if (hasUnitAccess(actor, unitId)) return;
@@ -11,8 +23,7 @@ export function assertCompanyActive(company: Company): void {
   throw new DomainError('companyNotActive', { message: `The company's status is ${company.status}, expected active` });
 }
 
-/** A suspended or closed company is read only. */
 export function assertCompanyWritable(company: Company): void {
-  if (company.status !== 'suspended' && company.status !== 'closed') return;
+  if (!isCompanyReadOnly(company)) return;
   throw new DomainError('companyNotActive', { message: `A company whose status is ${company.status} is read only` });
 }

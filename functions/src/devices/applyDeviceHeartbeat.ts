@@ -3,16 +3,18 @@ import type { ServerContext } from '../core/context';
 import { deriveDeviceId } from '../core/ids';
 import { getCollection } from '../core/references';
 import type { EventDecision, ProviderEvent } from '../provider/events';
+import { getEventInstant } from '../sales/saleEvents';
 import { recordDeviceActivity } from './recordDeviceActivity';
 
 /** A heartbeat from an unregistered serial is acknowledged and ignored. */
 export async function applyDeviceHeartbeat(
   context: ServerContext,
-  { merchantId, deviceSerial, occurredAt }: ProviderEvent<'device.heartbeat'>,
+  event: ProviderEvent<'device.heartbeat'>,
 ): Promise<EventDecision> {
+  const { merchantId, deviceSerial } = event;
   const reference = getCollection(context, merchantId, 'devices').doc(deriveDeviceId(merchantId, deviceSerial));
   // A device whose clock runs ahead would otherwise never go offline.
-  const seenAt = new Date(Math.min(Date.parse(occurredAt), context.getNow().getTime()));
+  const seenAt = getEventInstant(context, event);
   await runAtomically(context, async (write) => {
     const snapshot = await reference.get();
     if (snapshot.exists) recordDeviceActivity(write, snapshot, seenAt);

@@ -8,7 +8,7 @@ import { getCollection } from '../core/references';
 import { withRetention } from '../core/retention';
 
 /** A document as it stands after a status change. The event's type follows from its status. */
-export type WebhookSubject =
+type WebhookSubject =
   | { kind: 'sale'; sale: Sale; fee: SaleFee | null }
   | { kind: 'settlement'; receivable: Receivable }
   | { kind: 'payout'; payoutKind: PayoutKind; payout: Payout }

@@ -1,4 +1,4 @@
-import type { Invitation, InvitationOffer } from '@vintem/domain';
+import { isCompanyReadOnly, type Invitation, type InvitationOffer } from '@vintem/domain';
 import type { UserContext } from '../core/context';
 import { getCollection, getCollectionGroup, getCompanies, readAll, requireData } from '../core/references';
 import { isInvitationValid } from './invitations';
@@ -19,10 +19,10 @@ export async function listInvitations(context: UserContext): Promise<InvitationO
 async function buildOffer(context: UserContext, invitation: Invitation): Promise<InvitationOffer | null> {
   if (!(await isInvitationValid(context, invitation))) return null;
   const { id, companyId, role, unitIds } = invitation;
-  const { status, tradeName } = requireData(await getCompanies(context).doc(companyId).get());
-  if (status === 'suspended' || status === 'closed') return null;
+  const company = requireData(await getCompanies(context).doc(companyId).get());
+  if (isCompanyReadOnly(company)) return null;
 
   const unitReferences = unitIds.map((unitId) => getCollection(context, companyId, 'units').doc(unitId));
   const unitNames = (await readAll(context, unitReferences)).map((snapshot) => requireData(snapshot).name);
-  return { id, companyId, tradeName, role, unitNames };
+  return { id, companyId, tradeName: company.tradeName, role, unitNames };
 }

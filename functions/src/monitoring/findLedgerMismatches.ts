@@ -1,7 +1,7 @@
 import { debitedPayoutStatuses, sumBy, type EntryTotals, type LedgerSummary } from '@vintem/domain';
+import { runAggregations, type Aggregator } from '../core/aggregations';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/references';
-import { runAggregations, type Aggregator } from './aggregations';
 
 type CheckContext = ServerContext & Aggregator & { companyId: string };
 

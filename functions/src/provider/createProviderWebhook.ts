@@ -6,6 +6,7 @@ import type { ServerContext } from '../core/context';
 import { getErrorFields } from '../core/logger';
 import { BODY_TOO_LARGE_MESSAGE, isBodyTooLarge } from '../core/bodySize';
 import { parseInput } from '../core/parseInput';
+import { deviceEventHandlers } from '../devices';
 import { payoutEventHandlers } from '../payouts';
 import { saleEventHandlers } from '../sales';
 import {
@@ -17,7 +18,12 @@ import {
   type ProviderEventType,
 } from './events';
 
-const eventHandlers: EventHandlers = { ...saleEventHandlers, ...companyEventHandlers, ...payoutEventHandlers };
+const eventHandlers: EventHandlers = {
+  ...saleEventHandlers,
+  ...companyEventHandlers,
+  ...deviceEventHandlers,
+  ...payoutEventHandlers,
+};
 
 type EventResult = { decision: EventDecision } | { decision: 'retry'; message: string };
 

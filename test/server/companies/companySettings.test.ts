@@ -33,14 +33,19 @@ describe('changeSettlementPixKey', () => {
     expect(await listAlertRecipientIds(company, 'pixKeyChanged')).toEqual([company.owner.id]);
   });
 
-  test('refuses a missing code and the code of another key', async () => {
-    const company = await createTestCompany(server);
-    const otherKey = { type: 'email', value: 'outra@aurora.example' } as const;
-    const actionCode = await company.getActionCode(company.owner, { kind: 'changePixKey', pixKey: otherKey });
+  test('refuses a missing code', async () => {
+    const company = await createTestCompany(server, { owner });
 
     await expect(company.owner.call('changeSettlementPixKey', { pixKey: NEW_PIX_KEY })).rejects.toMatchObject({
       code: 'actionCodeRequired',
     });
+  });
+
+  test('refuses the code of another key', async () => {
+    const company = await createTestCompany(server);
+    const otherKey = { type: 'email', value: 'outra@aurora.example' } as const;
+    const actionCode = await company.getActionCode(company.owner, { kind: 'changePixKey', pixKey: otherKey });
+
     await expect(
       company.owner.call('changeSettlementPixKey', { pixKey: NEW_PIX_KEY, actionCode }),
     ).rejects.toMatchObject({ code: 'invalidCode' });

@@ -1,5 +1,5 @@
 import { AggregateField, type DocumentData, type Query } from 'firebase-admin/firestore';
-import type { ServerContext } from '../core/context';
+import type { ServerContext } from './context';
 
 /** Firestore bills an aggregation one read for each 1,000 documents that it covers. */
 export interface Aggregator {
