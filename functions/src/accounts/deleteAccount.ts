@@ -1,4 +1,3 @@
-import { DomainError } from '@vintem/domain';
 import { writeAudit } from '../audit/writeAudit';
 import type { Handler } from '../callables/handler';
 import { serializeOnCompany } from '../companies/runCompanyWrite';
@@ -7,10 +6,9 @@ import type { UserContext } from '../core/context';
 import { encryptText } from '../core/cryptography';
 import { runJobStep } from '../core/job';
 import { getCollection, getUsers, requireData } from '../core/references';
-import { deleteRevokedDocuments } from '../members/membership';
+import { revokeOwnership } from '../members/ownership';
 import { eraseAccount, getAccountDeletions } from './accountDeletions';
 import { assertRecentPassword } from './passwordToken';
-import { isSoleOwner } from './soleOwnership';
 import { getVerifiedEmailReference } from './verifiedEmails';
 
 export const deleteAccount: Handler<'deleteAccount'> = async (context, { passwordToken }) => {
@@ -38,12 +36,9 @@ async function leaveCompany(write: AtomicWrite, context: UserContext, companyId:
   const snapshot = await getCollection(context, companyId, 'members').doc(context.user.id).get();
   const member = snapshot.data();
   if (!member) return;
-  if (await isSoleOwner(context, companyId)) {
-    throw new DomainError('soleOwner', { message: `The caller is the only owner of company ${companyId}` });
-  }
+  await revokeOwnership(write, context, member, 'soleOwner');
 
   write.delete(snapshot);
-  await deleteRevokedDocuments(write, context, member, null);
   const auditContext = { ...context, company, actor: member };
   writeAudit(write, auditContext, { action: 'member.left', target: member.id, role: member.role });
 }

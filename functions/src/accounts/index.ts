@@ -6,11 +6,11 @@ import { changePassword } from './changePassword';
 import { closeCompany } from './closeCompany';
 import { deleteAccount } from './deleteAccount';
 import { exportPersonalData } from './exportPersonalData';
+import { listSolelyOwnedCompanies } from './listSolelyOwnedCompanies';
 import { getCompanyOpenItems } from './openItems';
 import { resetPassword, sendPasswordResetCode } from './passwordReset';
 import { signOutEverywhere } from './sessions';
 import { sendSignInCode, verifySignInCode } from './signIn';
-import { listSolelyOwnedCompanies } from './soleOwnership';
 
 export const accountHandlers = {
   sendSignInCode,

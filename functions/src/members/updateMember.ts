@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DomainError, type Member, type OperationRequest } from '@vintem/domain';
 import { consumeActionCode } from '../accounts/actionCodes';
+import { deleteRevokedAlerts } from '../alerts/deleteRevokedAlerts';
 import { writeAlerts } from '../alerts/writeAlerts';
 import { writeAudit } from '../audit/writeAudit';
 import { runCompanyWrite } from '../companies/runCompanyWrite';
@@ -8,7 +9,8 @@ import { assertUnitsOpen } from '../companies/units';
 import { assertCompanyWritable } from '../core/access';
 import type { MemberContext } from '../core/context';
 import { getCollection, requireData } from '../core/references';
-import { assertOwnerRemains, deleteRevokedDocuments, normalizeAccess, type MemberAccess } from './membership';
+import { normalizeAccess, type MemberAccess } from './membership';
+import { revokeOwnership } from './ownership';
 
 export async function updateMember(context: MemberContext, request: OperationRequest<'updateMember'>): Promise<void> {
   assertCompanyWritable(context.company);
@@ -28,10 +30,9 @@ export async function updateMember(context: MemberContext, request: OperationReq
     }
     const addedUnitIds = access.unitIds.filter((unitId) => !member.unitIds.includes(unitId));
     await assertUnitsOpen(context, addedUnitIds, 'unitIds');
-    await assertOwnerRemains(context, member, access);
+    await revokeOwnership(write, context, member, 'lastOwner');
 
     write.update(snapshot, access);
-    await deleteRevokedDocuments(write, context, member, access);
     writeAudit(write, context, {
       action: 'member.updated',
       target: member.id,
@@ -43,6 +44,8 @@ export async function updateMember(context: MemberContext, request: OperationReq
       await writeAlerts(write, context, { companyId: company.id, unitId: null, content });
     }
   });
+  // Also when the access is unchanged, so that a retry completes an interrupted deletion.
+  await deleteRevokedAlerts(context, context.company.id, request.userId);
 }
 
 function hasSameAccess(member: Member, access: MemberAccess): boolean {

@@ -87,6 +87,16 @@ test('ends the access of members, invitees, API keys and webhook endpoints', asy
   expect((await company.getCompany()).webhookEndpointIds).toEqual([]);
 });
 
+test("deletes the members' alerts", async () => {
+  const company = await createTestCompany(server);
+  await company.addMember('owner');
+  expect(await company.list('alerts')).toHaveLength(1);
+
+  await closeCompany(company);
+
+  expect(await company.list('alerts')).toEqual([]);
+});
+
 test('frees the tax ID', async () => {
   await closeCompany(await createTestCompany(server, { taxId: '11.222.333/0001-81' }));
 
