@@ -6,7 +6,7 @@ import type { EventDecision, ProviderEvent } from '../provider/events';
 import { getCompanySecrets } from './companySecrets';
 import { advanceCursor } from './eventCursor';
 import { writeFeeRules } from './feeRules';
-import { assertApplicationStored, runMerchantEvent, type MerchantContext } from './runMerchantEvent';
+import { advanceStatusCursor, runMerchantEvent, type MerchantContext } from './runMerchantEvent';
 import { readTaxIdClaim } from './taxIdClaims';
 
 // In Portuguese, as the provider's reasons are: the app shows a reason as it is stored.
@@ -24,14 +24,13 @@ export function applyMerchantApproved(
     const feeRuleCursors = (await writeFeeRules(write, context, event)) ?? context.state.feeRuleCursors;
     const terms = { settlementPlan: event.settlementPlan };
 
-    const statusCursor = advanceCursor(context.state.statusCursor, event);
+    const statusCursor = advanceStatusCursor(context, event);
     if (!statusCursor) {
       // A later suspension arrived first. The company stays suspended, and has its tax ID as any approved one does.
       if (context.company.status === 'suspended') await claimTaxId(write, context);
       return { company: terms, state: { approvalCursor, feeRuleCursors } };
     }
 
-    assertApplicationStored(context);
     const decision = await decideApproval(write, context);
     return { company: { ...terms, ...decision }, state: { approvalCursor, feeRuleCursors, statusCursor } };
   });

@@ -2,8 +2,7 @@ import { writeAudit } from '../audit/writeAudit';
 import type { ServerContext } from '../core/context';
 import type { EventDecision, ProviderEvent } from '../provider/events';
 import { getCompanySecrets } from './companySecrets';
-import { advanceCursor } from './eventCursor';
-import { assertApplicationStored, runMerchantEvent } from './runMerchantEvent';
+import { advanceStatusCursor, runMerchantEvent } from './runMerchantEvent';
 import { readTaxIdClaim } from './taxIdClaims';
 
 export function applyMerchantRejected(
@@ -11,9 +10,8 @@ export function applyMerchantRejected(
   event: ProviderEvent<'merchant.rejected'>,
 ): Promise<EventDecision> {
   return runMerchantEvent(serverContext, event, async (write, context) => {
-    const statusCursor = advanceCursor(context.state.statusCursor, event);
+    const statusCursor = advanceStatusCursor(context, event);
     if (!statusCursor) return null;
-    assertApplicationStored(context);
 
     const { id: companyId, tradeName } = context.company;
     const claim = await readTaxIdClaim(context, (await getCompanySecrets(context, companyId)).taxId);

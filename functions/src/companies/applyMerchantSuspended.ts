@@ -1,17 +1,15 @@
 import { writeAudit } from '../audit/writeAudit';
 import type { ServerContext } from '../core/context';
 import type { EventDecision, ProviderEvent } from '../provider/events';
-import { advanceCursor } from './eventCursor';
-import { assertApplicationStored, runMerchantEvent } from './runMerchantEvent';
+import { advanceStatusCursor, runMerchantEvent } from './runMerchantEvent';
 
 export function applyMerchantSuspended(
   serverContext: ServerContext,
   event: ProviderEvent<'merchant.suspended'>,
 ): Promise<EventDecision> {
   return runMerchantEvent(serverContext, event, (write, context) => {
-    const statusCursor = advanceCursor(context.state.statusCursor, event);
+    const statusCursor = advanceStatusCursor(context, event);
     if (!statusCursor) return null;
-    assertApplicationStored(context);
 
     const { id: companyId, tradeName } = context.company;
     writeAudit(write, context, { action: 'company.suspended', target: companyId, targetLabel: tradeName });

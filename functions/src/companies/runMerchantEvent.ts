@@ -3,6 +3,7 @@ import { runAtomically, type AtomicWrite } from '../core/atomicWrite';
 import type { ServerContext } from '../core/context';
 import { getCompanies, readAll } from '../core/references';
 import { RetryableEventError, type EventDecision } from '../provider/events';
+import { advanceCursor, type EventCursor } from './eventCursor';
 import { getMerchantStateReference, type MerchantState } from './merchantState';
 
 const MAX_CLOCK_SKEW_MS = 86_400_000;
@@ -12,7 +13,7 @@ export interface MerchantContext extends ServerContext {
   state: MerchantState;
 }
 
-export interface MerchantChanges {
+interface MerchantChanges {
   company?: Partial<Company>;
   state: Partial<MerchantState>;
 }
@@ -38,7 +39,6 @@ export async function runMerchantEvent(
     ]);
     const company = companySnapshot.data();
     const state = stateSnapshot.data();
-    if (company?.status === 'closed') return;
     if (!company || !state) throw new RetryableEventError(`Company ${companyId} is not stored yet`);
 
     const changes = await applyEvent(write, { ...context, company, state });
@@ -49,7 +49,14 @@ export async function runMerchantEvent(
   return 'accepted';
 }
 
-export function assertApplicationStored({ company, state }: MerchantContext): void {
-  if (!state.hasUnstoredApplication) return;
-  throw new RetryableEventError(`The resubmission of company ${company.id} is not stored yet`);
+/** Returns null when `event` must not change the status: it is a duplicate or stale, or the company is closed. */
+export function advanceStatusCursor(
+  { company, state }: MerchantContext,
+  event: { occurredAt: string },
+): EventCursor | null {
+  const cursor = company.status === 'closed' ? null : advanceCursor(state.statusCursor, event);
+  if (cursor && state.hasUnstoredApplication) {
+    throw new RetryableEventError(`The resubmission of company ${company.id} is not stored yet`);
+  }
+  return cursor;
 }

@@ -107,6 +107,17 @@ describe('status events', () => {
     expect((await company.getCompany()).status).toBe('closed');
     expect((await successor.getCompany()).status).toBe('active');
   });
+
+  test('a company closed before its approval takes the fee table, so that money that arrives is booked', async () => {
+    const company = await createPendingCompany();
+    await getCompanies(server.context).doc(company.id).update({ status: 'closed' });
+
+    await company.applyEvent(APPROVAL);
+    const { saleId } = await company.sendSale();
+
+    expect((await company.get('sales', saleId)).status).toBe('approved');
+    expect(await company.verifyLedger()).toEqual([]);
+  });
 });
 
 describe('the tax ID claim', () => {
