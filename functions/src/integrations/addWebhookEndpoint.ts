@@ -2,26 +2,25 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { DomainError, MAX_WEBHOOK_ENDPOINTS } from '@vintem/domain';
 import { writeAudit } from '../audit/writeAudit';
 import type { Handler } from '../callables/handler';
+import { runCompanyWrite } from '../companies/runCompanyWrite';
 import { assertCompanyWritable } from '../core/access';
-import { runAtomically } from '../core/atomicWrite';
 import { encryptText } from '../core/cryptography';
-import { getCollection, getCompanies, requireData } from '../core/references';
+import { getCollection, getCompanies } from '../core/references';
 import { parseWebhookUrl } from './parseWebhookUrl';
 import { getWebhookSecretReference } from './webhookSecrets';
 
 const SECRET_BYTES = 32;
 
 export const addWebhookEndpoint: Handler<'addWebhookEndpoint'> = async (context, request) => {
-  assertCompanyWritable(context.company);
   const url = parseWebhookUrl(request.url, context.config.WEBHOOK_ALLOWED_ORIGINS);
   const companyId = context.company.id;
   const endpoints = getCollection(context, companyId, 'webhookEndpoints');
   const endpointId = randomUUID();
   const secret = `whsec_${randomBytes(SECRET_BYTES).toString('base64')}`;
 
-  await runAtomically(context, async (write) => {
-    const companySnapshot = await getCompanies(context).doc(companyId).get();
-    const { webhookEndpointIds } = requireData(companySnapshot);
+  await runCompanyWrite(context, async (write, company) => {
+    assertCompanyWritable(company);
+    const { webhookEndpointIds } = company;
     if (!(await endpoints.where('url', '==', url.href).get()).empty) {
       throw new DomainError('webhookAlreadyAdded', { message: 'An endpoint with this url exists', param: 'url' });
     }
@@ -30,7 +29,9 @@ export const addWebhookEndpoint: Handler<'addWebhookEndpoint'> = async (context,
       throw new DomainError('webhookLimitReached', { message });
     }
 
-    write.update(companySnapshot, { webhookEndpointIds: [...webhookEndpointIds, endpointId] });
+    write.updateUnchecked(getCompanies(context).doc(companyId), {
+      webhookEndpointIds: [...webhookEndpointIds, endpointId],
+    });
     write.create(endpoints.doc(endpointId), {
       id: endpointId,
       companyId,

@@ -2,17 +2,16 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { apiScopes, DomainError, MAX_API_KEYS } from '@vintem/domain';
 import { writeAudit } from '../audit/writeAudit';
 import type { Handler } from '../callables/handler';
+import { runCompanyWrite } from '../companies/runCompanyWrite';
 import { assertCompanyWritable } from '../core/access';
-import { runAtomically } from '../core/atomicWrite';
 import type { ActorContext } from '../core/context';
-import { getCollection, getCompanies, readAll } from '../core/references';
+import { getCollection, readAll } from '../core/references';
 import { getApiKeyLookupReference } from './apiKeyLookup';
 
 const KEY_BYTES = 32;
 const PREFIX_LENGTH = 12;
 
 export const createApiKey: Handler<'createApiKey'> = async (context, request) => {
-  assertCompanyWritable(context.company);
   const unitIds = request.unitIds && [...new Set(request.unitIds)];
   await assertUnitsExist(context, unitIds ?? []);
 
@@ -21,15 +20,13 @@ export const createApiKey: Handler<'createApiKey'> = async (context, request) =>
   const apiKeyId = randomUUID();
   const key = `vtm_${randomBytes(KEY_BYTES).toString('hex')}`;
 
-  await runAtomically(context, async (write) => {
-    const companySnapshot = await getCompanies(context).doc(companyId).get();
+  await runCompanyWrite(context, async (write, company) => {
+    assertCompanyWritable(company);
     const activeKeys = await apiKeys.where('revoked', '==', false).count().get();
     if (activeKeys.data().count >= MAX_API_KEYS) {
       throw new DomainError('apiKeyLimitReached', { message: `A company has at most ${MAX_API_KEYS} active keys` });
     }
 
-    // Concurrent creations conflict on the company, so that none passes the limit.
-    write.update(companySnapshot, {});
     write.create(apiKeys.doc(apiKeyId), {
       id: apiKeyId,
       companyId,
