@@ -1,5 +1,5 @@
 import { DomainError, type CallableName } from '@vintem/domain';
-import { HttpsError, onCall, type CallableFunction } from 'firebase-functions/https';
+import { HttpsError, onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 import type { ServerContext } from '../core/context';
 import { getErrorFields } from '../core/logger';
 import { getFunctionsErrorCode } from './functionsErrorCode';
@@ -9,8 +9,9 @@ import { runOperation } from './runOperation';
 export function createCallable(
   callable: CallableName,
   createContext: () => ServerContext,
+  options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<unknown>> {
-  const callableFunction = onCall(async ({ auth, data }) => {
+  const callableFunction = onCall(options, async ({ auth, data }) => {
     const context = createContext();
     try {
       return await runOperation(context, { callable, caller: auth, data });
@@ -25,7 +26,7 @@ function toHttpsError(context: ServerContext, callable: CallableName, error: unk
   const { requestId } = context;
   if (error instanceof DomainError) {
     const { code, param, message } = error;
-    context.logger.warn('Operation refused', { callable, code, param });
+    context.logger.warn('Operation refused', { callable, code, param, reason: message });
     return new HttpsError(getFunctionsErrorCode(code), message, { code, param, requestId });
   }
   context.logger.error('Operation failed', { callable, ...getErrorFields(error) });

@@ -29,8 +29,12 @@ export function createSmtpMailer(config: ServerConfig): Mailer {
       try {
         await transport.sendMail({ from: config.MAIL_FROM, ...email });
       } catch (cause) {
-        // The SMTP error text can quote the recipient, so it stays out of the message that is logged.
-        throw new DomainError('emailNotSent', { message: 'The SMTP server did not accept the message', cause });
+        // The SMTP error text can quote the recipient, so only its code, such as EAUTH, is logged.
+        const code = cause instanceof Error && 'code' in cause ? String(cause.code) : 'no code';
+        throw new DomainError('emailNotSent', {
+          message: `The SMTP server did not accept the message: ${code}`,
+          cause,
+        });
       }
     },
   };

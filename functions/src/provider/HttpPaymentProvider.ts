@@ -12,6 +12,12 @@ const chargeSchema = z.object({ code: providerTextSchema.min(1).max(1000) });
 const holderSchema = z.object({ holderName: providerTextSchema.min(1).max(200).nullable() });
 const billLookupSchema = z.object({ bill: providerBillSchema.nullable() });
 
+/** An error's text can quote the reply, and so personal data. Only its name is logged. */
+function describeFailure(response: Response | undefined, cause: unknown): string {
+  if (response && !response.ok) return `status ${response.status}`;
+  return `${response ? 'invalid body' : 'no response'} (${cause instanceof Error ? cause.name : typeof cause})`;
+}
+
 /** Speaks the HTTP contract in docs/payment-provider.md. */
 export function createHttpPaymentProvider(config: ServerConfig): PaymentProvider {
   async function sendRequest<Schema extends z.ZodType>(
@@ -19,8 +25,9 @@ export function createHttpPaymentProvider(config: ServerConfig): PaymentProvider
     responseSchema: Schema,
   ): Promise<z.output<Schema>> {
     const { method, path, body, timeoutMs = REQUEST_TIMEOUT_MS } = request;
+    let response: Response | undefined;
     try {
-      const response = await fetch(`${config.PROVIDER_URL}/merchants/${path}`, {
+      response = await fetch(`${config.PROVIDER_URL}/merchants/${path}`, {
         method,
         headers: { authorization: `Bearer ${config.PROVIDER_API_KEY}`, 'content-type': 'application/json' },
         body: JSON.stringify(body),
@@ -30,7 +37,8 @@ export function createHttpPaymentProvider(config: ServerConfig): PaymentProvider
       if (!response.ok) throw new Error(`The provider answered ${response.status}`);
       return responseSchema.parse(await response.json());
     } catch (cause) {
-      throw new DomainError('providerUnavailable', { message: 'The payment provider gave no valid answer', cause });
+      const message = `The payment provider gave no valid answer: ${describeFailure(response, cause)}`;
+      throw new DomainError('providerUnavailable', { message, cause });
     }
   }
 
