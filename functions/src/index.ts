@@ -13,7 +13,13 @@ export * from './monitoring/functions';
 export const sendCode = createCallable('sendCode', createContext);
 export const verifyCode = createCallable('verifyCode', createContext);
 export const manageAccount = createCallable('manageAccount', createContext);
-export const manageCompany = createCallable('manageCompany', createContext);
+// It receives ID documents: the app allows 180 s for the upload, and the provider gets 45 s more. A request holds
+// several copies of its 14 MB body, so the default 80 concurrent requests would exhaust the instance's memory.
+export const manageCompany = createCallable('manageCompany', createContext, {
+  timeoutSeconds: 240,
+  memory: '1GiB',
+  concurrency: 8,
+});
 export const manageMember = createCallable('manageMember', createContext);
 export const manageDevice = createCallable('manageDevice', createContext);
 export const createCharge = createCallable('createCharge', createContext);
