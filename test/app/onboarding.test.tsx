@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { getInboxCode } from '../support/inbox';
 import { createTestCompany } from '../support/TestCompany';
 import { createTestUser } from '../support/TestUser';
 import { answerQuestions, fillField, pressButton, takePhoto, VERIFICATION_BANNER } from './onboardingSteps';
@@ -198,6 +199,26 @@ test('a rejected company sees the reason and resubmits, keeping the answers that
     legalName: 'Aurora Pães Ltda',
     pixKey: { type: 'email', value: 'financeiro@aurora.example' },
   });
+});
+
+test('a company that was once approved confirms a new PIX key with an e-mail code', async () => {
+  const company = await createTestCompany(getServer());
+  await company.applyEvent({ type: 'merchant.rejected', reason: 'The document has expired.' });
+  await renderApp({ user: company.owner });
+  await screen.findByText('The document has expired.');
+  await pressButton('Continue');
+  await screen.findByLabelText('Trade name');
+  await pressButton('Continue');
+  await fillField('Correct the PIX key (optional)', 'caixa@aurora.example');
+  await pressButton('Continue');
+  await takePhoto();
+
+  await pressButton('Submit registration');
+  await screen.findByLabelText('6-digit code');
+  await fillField('6-digit code', await getInboxCode(company.owner.email));
+
+  expect(await screen.findByText(VERIFICATION_BANNER)).toBeOnTheScreen();
+  expect((await company.getCompany()).settlementPixKeyDisplay).toBe('ca•••••@aurora.example');
 });
 
 test('registering another company opens its Home', async () => {

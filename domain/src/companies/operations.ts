@@ -53,6 +53,8 @@ export const companyOperations = {
       legalName: nameSchema,
       tradeName: nameSchema,
       pixKey: pixKeySchema.nullable(),
+      /** Required when `pixKey` replaces the key of a company that was once approved. */
+      actionCode: emailCodeSchema.nullish(),
       document: z.object({
         contentType: z.enum(documentContentTypes, 'unsupportedDocument'),
         base64: z

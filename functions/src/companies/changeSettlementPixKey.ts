@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DomainError, getPixKeyDisplay, type OperationRequest } from '@vintem/domain';
+import { getPixKeyDisplay, type OperationRequest } from '@vintem/domain';
 import { consumeActionCode } from '../accounts/actionCodes';
-import { writeAlerts } from '../alerts/writeAlerts';
-import { writeAudit } from '../audit/writeAudit';
 import { assertCompanyWritable } from '../core/access';
 import type { MemberContext } from '../core/context';
 import { getCompanies } from '../core/references';
+import { requireHolderName } from '../payouts/withdrawals/checkWithdrawal';
+import { announcePixKeyChange } from './announcePixKeyChange';
 import { getCompanySecrets, getSettlementPixKey, writeCompanySecrets } from './companySecrets';
 import { runCompanyWrite } from './runCompanyWrite';
 
@@ -16,9 +16,7 @@ export async function changeSettlementPixKey(
   const companyId = context.company.id;
   assertCompanyWritable(context.company);
   if (isDeepStrictEqual(await getSettlementPixKey(context, companyId), pixKey)) return;
-  if ((await context.provider.lookupPixKey(companyId, pixKey)) === null) {
-    throw new DomainError('unknownPixKey', { message: 'pixKey is not registered with any bank', param: 'pixKey' });
-  }
+  await requireHolderName(context, pixKey);
   await consumeActionCode(context, { kind: 'changePixKey', pixKey }, actionCode);
 
   const pixKeyDisplay = getPixKeyDisplay(pixKey);
@@ -30,7 +28,6 @@ export async function changeSettlementPixKey(
       settlementPixKeyType: pixKey.type,
       settlementPixKeyDisplay: pixKeyDisplay,
     });
-    writeAudit(write, context, { action: 'company.pixKeyChanged', target: companyId, targetLabel: pixKeyDisplay });
-    await writeAlerts(write, context, { companyId, unitId: null, content: { kind: 'pixKeyChanged', pixKeyDisplay } });
+    await announcePixKeyChange(write, context, companyId, pixKeyDisplay);
   });
 }

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { DomainError, type Company, type OperationRequest } from '@vintem/domain';
+import { consumeActionCode } from '../accounts/actionCodes';
 import { runAtomically } from '../core/atomicWrite';
 import type { UserContext } from '../core/context';
 import { getCollection, getCompanies, readAll } from '../core/references';
@@ -8,7 +9,7 @@ import { getCompanySecrets } from './companySecrets';
 import { getMerchantStateReference } from './merchantState';
 import { serializeOnCompany } from './runCompanyWrite';
 import { readTaxIdClaim } from './taxIdClaims';
-import { writeNewCompany, writeResubmission, type Application } from './writeApplication';
+import { replacesApprovedPixKey, writeNewCompany, writeResubmission, type Application } from './writeApplication';
 
 type SubmitRequest = OperationRequest<'submitCompany'>;
 
@@ -21,7 +22,13 @@ export async function submitCompany(context: UserContext, request: SubmitRequest
   if (company && company.status !== 'rejected') return assertSameApplication(context, company, application);
   await assertTaxIdAvailable(context, application.taxId);
 
-  if (company) await deferProviderDecisions(context, companyId);
+  if (company) {
+    const { pixKey } = application;
+    if (await replacesApprovedPixKey(context, companyId, pixKey)) {
+      await consumeActionCode({ ...context, company }, { kind: 'changePixKey', pixKey }, request.actionCode);
+    }
+    await deferProviderDecisions(context, companyId);
+  }
   await context.provider.submitMerchant(companyId, { ...application, document });
 
   await runAtomically(context, async (write) => {

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { getPixKeyDisplay, getTaxIdDisplay, type Company } from '@vintem/domain';
-import { writeAlerts } from '../alerts/writeAlerts';
+import { getPixKeyDisplay, getTaxIdDisplay, type Company, type PixKey } from '@vintem/domain';
 import { writeAudit } from '../audit/writeAudit';
 import type { AtomicWrite } from '../core/atomicWrite';
 import type { UserContext } from '../core/context';
 import { getCollection, getCompanies, requireData } from '../core/references';
 import { writeNewMember } from '../members/membership';
+import { announcePixKeyChange } from './announcePixKeyChange';
 import { getSettlementPixKey, writeCompanySecrets, type CompanySecrets } from './companySecrets';
 import { getMerchantStateReference, INITIAL_MERCHANT_STATE } from './merchantState';
 
@@ -67,13 +67,19 @@ export async function writeResubmission(
   write.update(stateSnapshot, { hasUnstoredApplication: false });
   write.updateUnchecked(getCompanies(context).doc(companyId), fields);
   writeSubmission(write, context, companyId, application);
-
-  // A company that was approved before its rejection can hold money, which the new key would receive.
-  const wasApproved = requireData(stateSnapshot).approvalCursor !== null;
-  if (wasApproved && !isDeepStrictEqual(await getSettlementPixKey(context, companyId), application.pixKey)) {
-    const content = { kind: 'pixKeyChanged', pixKeyDisplay: fields.settlementPixKeyDisplay } as const;
-    await writeAlerts(write, context, { companyId, unitId: null, content });
+  if (await replacesApprovedPixKey(context, companyId, application.pixKey)) {
+    await announcePixKeyChange(write, context, companyId, fields.settlementPixKeyDisplay);
   }
+}
+
+/** A company that was approved before its rejection can hold money, which the new key would receive. */
+export async function replacesApprovedPixKey(
+  context: UserContext,
+  companyId: string,
+  pixKey: PixKey,
+): Promise<boolean> {
+  const { approvalCursor } = requireData(await getMerchantStateReference(context, companyId).get());
+  return approvalCursor !== null && !isDeepStrictEqual(await getSettlementPixKey(context, companyId), pixKey);
 }
 
 function writeSubmission(write: AtomicWrite, context: UserContext, companyId: string, application: Application): void {

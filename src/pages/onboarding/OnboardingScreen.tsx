@@ -30,7 +30,7 @@ interface OnboardingStepsProps {
 
 function OnboardingSteps({ storedDrafts, rejectedCompany }: OnboardingStepsProps): ReactElement {
   const draftState = useDraft(storedDrafts, rejectedCompany);
-  const submission = useSubmitApplication(draftState);
+  const { submission, actionCodeSheet } = useSubmitApplication(draftState);
   const stepProps = { ...draftState, rejectedCompany };
 
   switch (draftState.draft.step) {
@@ -41,6 +41,11 @@ function OnboardingSteps({ storedDrafts, rejectedCompany }: OnboardingStepsProps
     case 'pixKey':
       return <PixKeyStep {...stepProps} />;
     case 'document':
-      return <DocumentStep {...stepProps} submission={submission} />;
+      return (
+        <>
+          <DocumentStep {...stepProps} submission={submission} />
+          {actionCodeSheet}
+        </>
+      );
   }
 }

@@ -15,6 +15,7 @@ type SubmitInput = OperationInput<'submitCompany'>;
 const server = await setUpTestServer();
 const user = await createTestUser(server);
 const APPROVAL = { type: 'merchant.approved', settlementPlan: 'd1', feeRules: STANDARD_FEE_RULES } as const;
+const OTHER_PIX_KEY = { type: 'email', value: 'outra@aurora.example' } as const;
 
 function buildRequest(overrides: Partial<SubmitInput> = {}): SubmitInput {
   return {
@@ -218,13 +219,47 @@ describe('a rejected company', () => {
     expect((await company.getCompany()).status).toBe('pending');
   });
 
-  test('that was once approved alerts its owners when a resubmission changes the PIX key', async () => {
+  test('that was never approved changes its PIX key with no code', async () => {
+    const request = buildRequest();
+    const company = await createRejectedCompany(request);
+
+    await user.call('submitCompany', { ...request, pixKey: OTHER_PIX_KEY });
+
+    expect((await getCompanySecrets(server.context, company.id)).pixKey).toEqual(OTHER_PIX_KEY);
+  });
+});
+
+describe('a company that was rejected after its approval', () => {
+  async function createResubmission(): Promise<{ company: TestCompany; request: SubmitInput }> {
     const company = await createTestCompany(server, { owner: user });
     await company.applyEvent({ type: 'merchant.rejected', reason: 'Documento vencido' });
-    const pixKey = { type: 'email', value: 'outra@aurora.example' } as const;
+    return { company, request: buildRequest({ companyId: company.id, taxId: null, pixKey: OTHER_PIX_KEY }) };
+  }
 
-    await user.call('submitCompany', buildRequest({ companyId: company.id, taxId: null, pixKey }));
+  test('needs a code to change its PIX key by resubmitting', async () => {
+    const { company, request } = await createResubmission();
+
+    await expect(user.call('submitCompany', request)).rejects.toMatchObject({ code: 'actionCodeRequired' });
+
+    expect((await getCompanySecrets(server.context, company.id)).pixKey).toEqual(COMPANY_PIX_KEY);
+    expect((await server.provider.getState(company.id)).application?.pixKey).toEqual(COMPANY_PIX_KEY);
+  });
+
+  test('needs no code to resubmit the same PIX key', async () => {
+    const { request } = await createResubmission();
+
+    await expect(user.call('submitCompany', { ...request, pixKey: COMPANY_PIX_KEY })).resolves.toBeNull();
+  });
+
+  test('alerts its owners and audits the change when a resubmission changes the PIX key', async () => {
+    const { company, request } = await createResubmission();
+    const actionCode = await company.getActionCode(company.owner, { kind: 'changePixKey', pixKey: OTHER_PIX_KEY });
+
+    await user.call('submitCompany', { ...request, actionCode });
 
     expect(await listAlertRecipientIds(company, 'pixKeyChanged')).toEqual([user.id]);
+    expect(await listAuditEvents(company, 'company.pixKeyChanged')).toMatchObject([
+      { userId: user.id, targetLabel: 'ou•••••@aurora.example' },
+    ]);
   });
 });

@@ -26,7 +26,7 @@ export function DocumentStep({ draft, updateDraft, rejectedCompany, submission }
     updateDraft({ document: newDocument });
   });
   // After success, the screen stays until the new company's Home replaces it.
-  const isSubmitting = submission.isPending || submission.isSuccess;
+  const isSubmitting = submission.isPending || submission.data === true;
   const error = capture.error ?? submission.error;
   const isConnectionError = hasErrorCode(error, 'offline', 'timeout', 'providerUnavailable');
   const errorBanner = error && (

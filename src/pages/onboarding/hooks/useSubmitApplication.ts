@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { DomainError } from '@vintem/domain';
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useActionCode } from '@/hooks/useActionCode';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useOperation } from '@/hooks/useOperation';
 import { useSession } from '@/hooks/useSession';
@@ -14,14 +15,19 @@ import type { DraftState } from './useDraft';
 /** A PDF of 10 MB takes about two minutes at 1 Mbit/s. */
 const UPLOAD_TIMEOUT_MS = 180_000;
 
-export type ApplicationSubmission = UseMutationResult<void, Error, IdDocument>;
+/** `data` is false if the user canceled at the e-mail code. */
+export type ApplicationSubmission = UseMutationResult<boolean, Error, IdDocument>;
 
-export function useSubmitApplication({ draft, updateDraft }: DraftState): ApplicationSubmission {
+export function useSubmitApplication({ draft, updateDraft }: DraftState): {
+  submission: ApplicationSubmission;
+  actionCodeSheet: ReactElement | null;
+} {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const platform = usePlatform();
   const { user, switchCompany } = useSession();
   const submitCompany = useOperation('submitCompany', { timeoutMs: UPLOAD_TIMEOUT_MS });
+  const { runWithActionCode, actionCodeSheet } = useActionCode();
   const { companyId } = draft;
   const isRegistered = isDraftRegistered(draft, user);
 
@@ -30,19 +36,26 @@ export function useSubmitApplication({ draft, updateDraft }: DraftState): Applic
     if (isRegistered) switchCompany(companyId);
   }, [companyId, isRegistered, switchCompany]);
 
-  async function submitApplication({ uri, contentType }: IdDocument): Promise<void> {
+  async function submitApplication({ uri, contentType }: IdDocument): Promise<boolean> {
     const base64 = await platform.files.readBase64(uri).catch((cause: unknown) => {
       throw new DomainError('unsupportedDocument', { message: 'The file at document.uri cannot be read', cause });
     });
     const answers = getApplicationSchema(draft).parse(draft);
-    await submitCompany.mutateAsync({ companyId, ...answers, document: { contentType, base64 } });
+    const sendApplication = (actionCode: string | null): Promise<null> =>
+      submitCompany.mutateAsync({ companyId, ...answers, actionCode, document: { contentType, base64 } });
+    const { pixKey } = answers;
+    if (pixKey === null) await sendApplication(null);
+    else if ((await runWithActionCode({ kind: 'changePixKey', pixKey }, sendApplication)) === null) return false;
+
     await deleteDrafts(platform, user.id, (storedDraft) => storedDraft.companyId === companyId);
+    return true;
   }
 
   // A first company unmounts the screen before the reply arrives; these callbacks still run, unlike those of `mutate`.
-  return useMutation({
+  const submission = useMutation({
     mutationFn: submitApplication,
-    onSuccess() {
+    onSuccess(isSubmitted) {
+      if (!isSubmitted) return;
       platform.haptics.playFeedback('success');
       showToast(t('onboarding.submitted'));
       if (draft.isResubmission) navigation.popTo('Tabs', { screen: 'Home' });
@@ -51,4 +64,5 @@ export function useSubmitApplication({ draft, updateDraft }: DraftState): Applic
       if (error instanceof DomainError && error.param === 'taxId') updateDraft({ step: 'taxId' });
     },
   });
+  return { submission, actionCodeSheet };
 }
