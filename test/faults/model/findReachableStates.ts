@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ModelState, Transition } from './state';
 
 /** Transitions that the server makes in order. Those of different sequences can interleave. */
@@ -10,14 +11,16 @@ export type Sequence = {
 }[];
 
 /** Returns the distinct results of every interleaving of `sequences` that gives the reported outcomes. */
-export function findReachableStates(initialStates: ModelState[], sequences: Sequence[]): ModelState[] {
+export async function findReachableStates(initialStates: ModelState[], sequences: Sequence[]): Promise<ModelState[]> {
   const visitedKeys = new Set<string>();
   const finalStates = new Map<string, ModelState>();
 
-  function visitState(state: ModelState, indexes: number[]): void {
+  async function visitState(state: ModelState, indexes: number[]): Promise<void> {
     const key = `${indexes} ${serializeState(state)}`;
     if (visitedKeys.has(key)) return;
     visitedKeys.add(key);
+    // A blocked event loop would leave this process's HTTP client with connections that the fake provider has closed.
+    await setImmediate();
 
     let canStop = true;
     for (const [sequenceIndex, stepIndex] of indexes.entries()) {
@@ -27,7 +30,7 @@ export function findReachableStates(initialStates: ModelState[], sequences: Sequ
       const nextState = structuredClone(state);
       const outcomes = step.transition(nextState);
       if (step.outcome !== undefined && !outcomes.includes(step.outcome)) continue;
-      visitState(nextState, indexes.with(sequenceIndex, stepIndex + 1));
+      await visitState(nextState, indexes.with(sequenceIndex, stepIndex + 1));
     }
     if (!canStop) return;
     const finalState = { ...state, settlementPages: {} };
@@ -35,7 +38,7 @@ export function findReachableStates(initialStates: ModelState[], sequences: Sequ
   }
 
   const firstIndexes = sequences.map(() => 0);
-  for (const state of initialStates) visitState(state, firstIndexes);
+  for (const state of initialStates) await visitState(state, firstIndexes);
   return [...finalStates.values()];
 }
 

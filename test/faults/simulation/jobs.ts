@@ -1,12 +1,12 @@
 import { jobs } from '../../../functions/src/jobs';
 import { getDate } from '../model/calendar';
+import type { Sequence } from '../model/findReachableStates';
 import { advancePayout } from '../model/payouts';
-import { expireCharge, finishSettlement, isOverdue, startSettlement } from '../model/sales';
-import type { Transition } from '../model/state';
+import { expireCharge, isOverdue, settleUnit, startSettlement } from '../model/sales';
 import { generateId, getNowMs, type Operation, type Scenario } from './scenario';
 
-/** A job handles its items concurrently, so each item has a sequence of its own. */
-function buildJob(name: keyof typeof jobs, getTransitionsByItem: () => Transition[][]): Operation {
+/** A job handles its items concurrently, so each step is a sequence of its own. */
+function buildJob(name: keyof typeof jobs, getSteps: () => Sequence): Operation {
   return {
     name,
     details: {},
@@ -14,25 +14,19 @@ function buildJob(name: keyof typeof jobs, getTransitionsByItem: () => Transitio
       await jobs[name].run(context);
       return 'succeeded';
     },
-    getSequences: ({ wasInterrupted }) =>
-      getTransitionsByItem().map((transitions) =>
-        transitions.map((transition) => ({ transition, isOptional: wasInterrupted })),
-      ),
+    getSequences: ({ wasInterrupted }) => getSteps().map((step) => [{ ...step, isOptional: wasInterrupted }]),
   };
 }
 
 export function buildSettlementJob(scenario: Scenario): Operation {
-  return buildJob('settleReceivables', () =>
-    scenario.company.unitIds
+  const { unitIds } = scenario.company;
+  return buildJob('settleReceivables', () => {
+    const pageId = generateId(scenario);
+    const unitSteps: Sequence = unitIds
       .filter((unitId) => hasDueReceivable(scenario, unitId))
-      .map((unitId) => {
-        const pageId = generateId(scenario);
-        return [
-          (state) => startSettlement(state, pageId, unitId, getNowMs(scenario)),
-          (state) => finishSettlement(state, pageId),
-        ];
-      }),
-  );
+      .map((unitId) => ({ transition: (state) => settleUnit(state, pageId, unitId), outcome: 'settled' }));
+    return [{ transition: (state) => startSettlement(state, pageId, getNowMs(scenario)) }, ...unitSteps];
+  });
 }
 
 /** Counts the sales that were approved during the run, which the model has not recorded yet. */
@@ -51,7 +45,7 @@ export function buildExpiryJob(scenario: Scenario): Operation {
   return buildJob('expireCharges', () =>
     Object.entries(scenario.states[0].sales)
       .filter(([, sale]) => isOverdue(sale, getNowMs(scenario)))
-      .map(([key]) => [(state) => expireCharge(state, key, getNowMs(scenario))]),
+      .map(([key]) => ({ transition: (state) => expireCharge(state, key, getNowMs(scenario)) })),
   );
 }
 
@@ -62,6 +56,6 @@ export function buildResendJob(scenario: Scenario): Operation {
         const status = scenario.states[0].payouts[id]?.status;
         return status ? status !== providerStatus && status !== 'paid' : id in scenario.view.payouts;
       })
-      .map(([id, providerStatus]) => [(state) => advancePayout(state, id, providerStatus)]),
+      .map(([id, providerStatus]) => ({ transition: (state) => advancePayout(state, id, providerStatus) })),
   );
 }

@@ -50,7 +50,7 @@ export async function runGroup(scenario: Scenario, group: PlannedOperation[]): P
       wasInterrupted,
     });
   });
-  const reachableStates = findReachableStates(scenario.states, sequences);
+  const reachableStates = await findReachableStates(scenario.states, sequences);
   const [state = reachableStates[0], ...otherStates] = reachableStates.filter((reachableState) =>
     isDeepStrictEqual(getModelView(reachableState), view),
   );
