@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { STATUS_TONES, type StatusTone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<StatusTone, IconName> = {
   primary: 'information-circle-outline',
@@ -18,7 +19,7 @@ const DEFAULT_ICONS: Record<StatusTone, IconName> = {
 interface BannerProps {
   message: string;
   title?: string;
-  /** A `negative` banner has the alert role. */
+  /** A `negative` banner has the alert role, and is announced. */
   tone?: StatusTone;
   icon?: IconName;
   /** Makes the banner a button with a chevron. */
@@ -28,6 +29,9 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'neutral', icon, onPress }: BannerProps): ReactElement {
   const { className: toneClassName, textTone } = STATUS_TONES[tone];
   const className = clsx('min-h-11 flex-row items-center gap-2.5 rounded-input px-3.5 py-3', toneClassName);
+  const label = title ? `${title}, ${message}` : message;
+  const isAlert = tone === 'negative' && !onPress;
+  useAnnouncement(isAlert ? label : null);
 
   const content = (
     <>
@@ -49,7 +53,7 @@ export function Banner({ message, title, tone = 'neutral', icon, onPress }: Bann
     return (
       <Pressable
         role="button"
-        aria-label={title ? `${title}, ${message}` : message}
+        aria-label={label}
         onPress={() => onPress()}
         className={clsx(className, 'active:opacity-70')}
       >
@@ -59,7 +63,12 @@ export function Banner({ message, title, tone = 'neutral', icon, onPress }: Bann
     );
   }
   return (
-    <View accessible role={tone === 'negative' ? 'alert' : undefined} aria-live="polite" className={className}>
+    <View
+      accessible
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? undefined : 'polite'}
+      className={className}
+    >
       {content}
     </View>
   );

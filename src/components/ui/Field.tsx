@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { BACKGROUND_CLASS_NAMES, useContrastingBackground } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps {
   label?: string;
@@ -16,9 +17,7 @@ interface FieldProps {
 
 /** Adds a label above, and a hint or an error below, any input. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View className="gap-1.5">

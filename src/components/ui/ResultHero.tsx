@@ -6,6 +6,7 @@ import { Amount } from './Amount';
 import { Icon } from './Icon';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const STATUSES = {
   success: { icon: 'checkmark', ringClassName: 'bg-primary-soft', circleClassName: 'bg-primary' },
@@ -23,8 +24,10 @@ interface ResultHeroProps {
 
 export function ResultHero({ status, title, cents, message }: ResultHeroProps): ReactElement {
   const { icon, ringClassName, circleClassName } = STATUSES[status];
+  useAnnouncement(title);
+
   return (
-    <View aria-live="polite" className="items-center gap-2 pb-2">
+    <View className="items-center gap-2 pb-2">
       <SlideIn key={status} offsetY={12}>
         <View className={clsx('mb-2 rounded-full p-3', ringClassName)}>
           <View className={clsx('h-[88px] w-[88px] items-center justify-center rounded-full', circleClassName)}>

@@ -2,12 +2,24 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { hideToast, showToast } from '@/store/toast';
 
 import { i18n, renderComponent } from '../../../test/components/renderComponent';
-import { Amount, AmountKeypad, Button, CodeInput, FormTextField, PeriodChip, Screen, Sheet, ToastHost } from '.';
+import {
+  Amount,
+  AmountKeypad,
+  Banner,
+  Button,
+  CodeInput,
+  FormTextField,
+  PeriodChip,
+  Screen,
+  Sheet,
+  ToastHost,
+} from '.';
 
 const pressButton = (name: string): Promise<void> => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -108,4 +120,10 @@ test('a toast appears once while a sheet is open', async () => {
 
   expect(screen.getAllByText('Copiado', { includeHiddenElements: true })).toHaveLength(1);
   await act(hideToast);
+});
+
+test('a negative banner is announced to the screen reader', async () => {
+  await renderComponent(<Banner tone="negative" title="Saque recusado" message="Saldo insuficiente" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saque recusado, Saldo insuficiente');
 });
