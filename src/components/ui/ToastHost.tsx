@@ -10,6 +10,8 @@ import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
+/** Leaves the screen's title and back button visible. */
+const HEADER_CLEARANCE = 58;
 
 /** Mount it once, after the navigator. Each Sheet has its own, because a modal covers the rest of the app. */
 export function ToastHost(): ReactElement | null {
@@ -29,7 +31,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast || hasOverlay) return null;
   return (
-    <View className="pointer-events-none absolute left-5 right-5" style={{ top: insets.top + 8 }}>
+    <View className="pointer-events-none absolute left-5 right-5" style={{ top: insets.top + HEADER_CLEARANCE }}>
       <SlideIn key={toast.message} offsetY={-16}>
         <View
           accessible
