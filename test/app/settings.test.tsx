@@ -38,6 +38,17 @@ describe('More', () => {
   });
 });
 
+test('offline, the list of companies still names the current one', async () => {
+  const { owner } = await createTestCompany(getServer());
+  const app = await renderApp({ user: owner, url: 'vintem://more' });
+  await screen.findByText('Change');
+  await app.setOnline(false);
+
+  await pressButton('Change');
+
+  expect(await screen.findByRole('button', { name: /Padaria Aurora.*In use/ })).toBeOnTheScreen();
+});
+
 describe('the language', () => {
   async function selectLanguage(name: string) {
     const { owner } = await createTestCompany(getServer());

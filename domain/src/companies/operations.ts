@@ -12,9 +12,15 @@ export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 export const documentContentTypes = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
 
 /** Serials ignore case and spaces. */
+/** Ignores case, spaces and the "S/N:" that precedes the serial on a device's label. */
 export const serialSchema = z
   .string()
-  .overwrite((input) => input.replace(/\s/g, '').toUpperCase())
+  .overwrite((input) =>
+    input
+      .replace(/\s/g, '')
+      .toUpperCase()
+      .replace(/^S\/N:?/, ''),
+  )
   .min(1, 'required')
   .regex(/^[A-Z0-9-]{4,40}$/, 'invalidSerial');
 

@@ -8,7 +8,7 @@ export const devices: typeof ptBR = {
   added: 'Device added',
   statuses: { active: 'Active', offline: 'Offline', blocked: 'Blocked' },
   activeNow: 'active now',
-  neverSeen: 'not connected yet',
+  neverSeen: 'never connected',
   empty: {
     title: 'No devices yet',
     message: 'Add one by its serial number and see each card sale as it happens.',

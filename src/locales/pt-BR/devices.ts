@@ -6,7 +6,7 @@ export const devices = {
   added: 'Maquininha adicionada',
   statuses: { active: 'Ativa', offline: 'Sem sinal', blocked: 'Bloqueada' },
   activeNow: 'ativa agora',
-  neverSeen: 'ainda não conectou',
+  neverSeen: 'nunca conectou',
   empty: {
     title: 'Nenhuma maquininha ainda',
     message: 'Adicione pelo número de série e veja cada venda no cartão na hora.',
@@ -15,7 +15,7 @@ export const devices = {
     serial: 'Número de série',
     serialHint: 'Fica na etiqueta atrás da maquininha, depois de “S/N”.',
     label: 'Nome',
-    labelHint: 'Como a equipe a chama. Exemplo: Caixa 1.',
+    labelHint: 'Para a equipe reconhecer. Exemplo: Caixa 1.',
   },
   detail: {
     title: 'Maquininha',

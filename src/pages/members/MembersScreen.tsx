@@ -1,3 +1,4 @@
+import { isCompanyReadOnly } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -63,7 +64,7 @@ export function MembersScreen(): ReactElement {
                 </RowGroup>
               </>
             )}
-            {members.length === 1 && invitations.length === 0 && (
+            {members.length === 1 && invitations.length === 0 && !isCompanyReadOnly(company) && (
               <EmptyState icon="people-outline" title={t('members.alone.title')} message={t('members.alone.message')} />
             )}
           </>

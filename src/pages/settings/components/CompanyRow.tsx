@@ -1,3 +1,4 @@
+import type { Company, Member } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,31 +13,59 @@ import { joinTextParts } from '@/lib/saleText';
 import { getCompanyDocument, getMemberDocument } from '@/services/membership';
 
 export function CompanyRow({ companyId }: { companyId: string }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { company, member } = useCompany();
+
+  if (company.id !== companyId) return <OtherCompanyRow companyId={companyId} />;
+  return <MembershipRow company={company} member={member} isCurrent onPress={navigation.goBack} />;
+}
+
+function OtherCompanyRow({ companyId }: { companyId: string }): ReactElement {
+  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { user, switchCompany } = useSession();
-  const isCurrent = useCompany().company.id === companyId;
   const membershipQuery = combineQueries({
     company: useLiveQuery(getCompanyDocument(companyId)),
     member: useLiveQuery(getMemberDocument(companyId, user.id)),
   });
   const { company, member } = membershipQuery.data ?? {};
 
-  if (!company || !member) {
-    if (!isOffline && membershipQuery.error === null) return <CompanyRowSkeleton />;
+  if (company && member) {
+    // A switch erases the stored copies, so offline it would leave nothing to show.
     return (
-      <ListRow
-        leading={<IconCircle icon="cloud-offline-outline" tone="neutral" />}
-        title={t('settings.companies.unavailable')}
-        subtitle={t('common.actions.retry')}
-        onPress={membershipQuery.refetch}
+      <MembershipRow
+        company={company}
+        member={member}
+        isDisabled={isOffline}
+        onPress={() => switchCompany(companyId)}
       />
     );
   }
+  if (!isOffline && membershipQuery.error === null) return <CompanyRowSkeleton />;
+  return (
+    <ListRow
+      leading={<IconCircle icon="cloud-offline-outline" tone="neutral" />}
+      title={t('settings.companies.unavailable')}
+      subtitle={t('common.actions.retry')}
+      onPress={membershipQuery.refetch}
+    />
+  );
+}
+
+interface MembershipRowProps {
+  company: Company;
+  member: Member;
+  isCurrent?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+function MembershipRow({ company, member, isCurrent = false, ...rowProps }: MembershipRowProps): ReactElement {
+  const { t } = useTranslation();
 
   return (
     <ListRow
+      {...rowProps}
       leading={<IconCircle icon="business-outline" tone={isCurrent ? 'primary' : 'neutral'} />}
       title={company.tradeName}
       subtitle={joinTextParts([
@@ -45,9 +74,6 @@ export function CompanyRow({ companyId }: { companyId: string }): ReactElement {
       ])}
       trailing={isCurrent && <Badge tone="positive" icon="checkmark" label={t('settings.companies.current')} />}
       hasChevron={!isCurrent}
-      // A switch erases the stored copies, so offline it would leave nothing to show.
-      isDisabled={isOffline && !isCurrent}
-      onPress={isCurrent ? navigation.goBack : () => switchCompany(companyId)}
     />
   );
 }
