@@ -48,6 +48,8 @@ export interface Sale {
   grossCents: number;
   status: SaleStatus;
   statusReason: StatusReason | null;
+  /** The status is `refunded` at the seller's request, and the provider has not yet confirmed the refund. */
+  isRefundInProgress: boolean;
   /** Oldest first; the last item is the current status. */
   history: StatusChange[];
   providerRef: string;

@@ -1,7 +1,7 @@
 import { canChangePayoutStatus, type Company, type Payout, type PayoutFailReason } from '@vintem/domain';
 import { runAtomically, type AtomicWrite } from '../core/atomicWrite';
 import type { ServerContext } from '../core/context';
-import { getCompanies, readAll, requireData } from '../core/references';
+import { getCollection, getCompanies, readAll, requireData } from '../core/references';
 import { enqueueWebhookEvent } from '../integrations/enqueueWebhookEvent';
 import { RetryableEventError } from '../provider/events';
 import type { PayoutResult } from '../provider/PaymentProvider';
@@ -27,6 +27,11 @@ export function applyPayoutResult(context: ServerContext, key: PayoutKey, result
     const changes = getPayoutChanges(payout, result, context.getNow());
     write.update(payoutSnapshot, changes);
     if (changes.failReason) await releasePayout(write, context, company, payout, changes.failReason);
+    // This follows the release, whose update of the sale is conditional on the version that it read.
+    if ('saleId' in payout && changes.completedAt !== null) {
+      const saleReference = getCollection(context, company.id, 'sales').doc(payout.saleId);
+      write.updateUnchecked(saleReference, { isRefundInProgress: false });
+    }
     enqueueWebhookEvent(write, context, company, {
       kind: 'payout',
       payoutKind: key.kind,

@@ -20,7 +20,7 @@ export function reverseSale(
   context: ServerContext,
   company: Company,
   saleLedger: SaleLedger,
-  { status }: { status: ReversedStatus },
+  { status, isRefundInProgress = false }: { status: ReversedStatus; isRefundInProgress?: boolean },
 ): void {
   const { sale: approvedSale, settled } = saleLedger;
   if (approvedSale.status !== 'approved') {
@@ -36,7 +36,7 @@ export function reverseSale(
   }
 
   const sale = transitionSale(approvedSale, { status, reason: null, at: instant.toISOString() });
-  write.update(saleLedger.saleSnapshot, sale);
+  write.update(saleLedger.saleSnapshot, { ...sale, isRefundInProgress });
   const totals = { refundedCount: 1, refundedCents: sale.grossCents };
   incrementSalesSummary(write, context, sale, { instant, totals });
   enqueueWebhookEvent(write, context, company, { kind: 'sale', sale, fee });

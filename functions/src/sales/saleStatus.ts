@@ -29,6 +29,7 @@ export function buildSale(draft: SaleDraft, change: StatusChange): Sale {
     grossCents,
     status: change.status,
     statusReason: change.reason,
+    isRefundInProgress: false,
     history: [change],
     providerRef,
     createdAt: change.at,

@@ -114,6 +114,15 @@ describe('a refund in progress', () => {
     return { company, ...sale, payout: { kind: 'refund', payoutId: saleRefundId } as const };
   }
 
+  test.each(['paid', 'failed'] as const)('is marked on the sale until it ends %s', async (status) => {
+    const { company, saleId, payout } = await startRefund();
+    expect(await company.get('sales', saleId)).toMatchObject({ status: 'refunded', isRefundInProgress: true });
+
+    await finishPayout(company, { ...payout, status });
+
+    expect(await company.get('sales', saleId)).toMatchObject({ isRefundInProgress: false });
+  });
+
   test('that fails reinstates the sale once and raises an alert', async () => {
     const { company, saleId, payout } = await startRefund();
     const event = await server.provider.finishPayout(company.id, { ...payout, status: 'failed' });

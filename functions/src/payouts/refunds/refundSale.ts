@@ -38,7 +38,7 @@ async function prepareSaleRefund(context: MemberContext, saleId: string): Promis
       // Read after saleLedger: the write then conflicts unless the unit's balance is the one checked here.
       await requireBalances(context, { companyId, unitId, amountCents: saleLedger.settledNetCents });
 
-      reverseSale(write, context, context.company, saleLedger, { status: 'refunded' });
+      reverseSale(write, context, context.company, saleLedger, { status: 'refunded', isRefundInProgress: true });
       writeAudit(write, context, { action: 'sale.refundRequested', target: saleId, amountCents: grossCents });
       return { ...payout, unitId, saleId };
     },
