@@ -1,12 +1,14 @@
-import { receivableStatuses, type ReceivableStatus } from '@vintem/domain';
+import type { DateRange, ReceivableStatus } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/hooks/useCompany';
 import { useDatabase } from '@/hooks/useDatabase';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useExport } from '@/hooks/useExport';
 import { useToday } from '@/hooks/useNow';
 import { createCsvFormat } from '@/lib/exports/csv';
+import { buildFileName } from '@/lib/exports/fileName';
 import { buildReceivableColumns } from '@/lib/exports/receivableColumns';
 import { EXPORT_PAGE_SIZE } from '@/services/exports';
 import { getReceivablesByStatusQuery } from '@/services/receivables';
@@ -19,9 +21,16 @@ const STATUS_ICONS: Record<ReceivableStatus, IconName> = {
   withheld: 'lock-closed-outline',
 };
 
-/** Offers one file for each status, as the list does, so that a column never sums paid and unpaid amounts. */
-export function ReceivablesExportButton(): ReactElement {
+interface ReceivablesExportButtonProps {
+  statuses: readonly ReceivableStatus[];
+  /** Null is every date. */
+  dueDates: DateRange | null;
+}
+
+/** Offers one file for each status, so that a column never sums paid and unpaid amounts. */
+export function ReceivablesExportButton({ statuses, dueDates }: ReceivablesExportButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { formatRange } = useDateFormat();
   const today = useToday();
   const database = useDatabase();
   const { scope, units, devices } = useCompany();
@@ -29,14 +38,14 @@ export function ReceivablesExportButton(): ReactElement {
   const { openExport, exportSheet } = useExport(() => ({
     kind: 'receivables',
     title: t('exports.receivables.title'),
-    filterLabels: [t('exports.csv')],
-    options: receivableStatuses.map((status) => ({
+    filterLabels: [t('exports.csv'), dueDates ? formatRange(dueDates) : t('common.periods.all')],
+    options: statuses.map((status) => ({
       label: t(`receivables.filters.${status}`),
       description: t(`exports.receivables.descriptions.${status}`),
       icon: STATUS_ICONS[status],
-      fileName: `${t(`exports.receivables.fileNames.${status}`)}-${today}`,
+      fileName: buildFileName(t(`exports.receivables.fileNames.${status}`), dueDates ?? { from: today, to: today }),
       format: createCsvFormat(buildReceivableColumns({ t, units, devices })),
-      readPages: () => database.readPages(getReceivablesByStatusQuery(scope, status), EXPORT_PAGE_SIZE),
+      readPages: () => database.readPages(getReceivablesByStatusQuery(scope, status, dueDates), EXPORT_PAGE_SIZE),
     })),
   }));
 

@@ -13,7 +13,7 @@ interface SaleReceiptButtonProps extends Pick<ComponentProps<typeof WriteButton>
   sale: Sale;
 }
 
-/** Renders nothing unless the sale is approved or refunded: no other status proves a payment. */
+/** Renders nothing unless the sale is approved or its refund is confirmed: no other state proves a payment. */
 export function SaleReceiptButton({ sale, ...buttonProps }: SaleReceiptButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const dateFormat = useDateFormat();
@@ -25,7 +25,7 @@ export function SaleReceiptButton({ sale, ...buttonProps }: SaleReceiptButtonPro
     shareReceipt(buildSaleReceipt(t, dateFormat, sale, unitName), { action: 'receipt.shared', target: sale.id });
   }
 
-  if (sale.status !== 'approved' && sale.status !== 'refunded') return null;
+  if (sale.isRefundInProgress || (sale.status !== 'approved' && sale.status !== 'refunded')) return null;
   return (
     <>
       <WriteButton {...buttonProps} icon="share-outline" label={t('receipts.issue')} onPress={shareSaleReceipt} />

@@ -9,8 +9,8 @@ import { useSaleStatus } from '@/hooks/useSaleStatus';
 import { formatSaleMethod, joinTextParts } from '@/lib/saleText';
 
 import { MethodIcon } from './MethodIcon';
-import { SALE_STATUS_STYLES, SaleStatusBadge } from './SaleStatusBadge';
-import { Amount, ListRow } from './ui';
+import { getSaleStatusStyle, SaleStatusBadge } from './SaleStatusBadge';
+import { Amount, ListRow, useIsCompactWidth } from './ui';
 
 /** Leaves room for the card's last digits after a long device or unit name. */
 const MAX_ORIGIN_LENGTH = 24;
@@ -30,6 +30,7 @@ interface SaleRowProps {
 export function SaleRow({ sale, hasDate = false }: SaleRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompactWidth = useIsCompactWidth();
   const { formatTime, formatRelativeDateTime, formatRelativeDay } = useDateFormat();
   const { devices, units } = useCompany();
   const status = useSaleStatus(sale);
@@ -46,7 +47,12 @@ export function SaleRow({ sale, hasDate = false }: SaleRowProps): ReactElement {
   return (
     <ListRow
       leading={
-        <MethodIcon method={sale.method} tone={status === 'approved' ? 'primary' : SALE_STATUS_STYLES[status].tone} />
+        !isCompactWidth && (
+          <MethodIcon
+            method={sale.method}
+            tone={status === 'approved' ? 'primary' : getSaleStatusStyle(sale, status).tone}
+          />
+        )
       }
       title={formatSaleMethod(t, sale)}
       subtitle={subtitle}

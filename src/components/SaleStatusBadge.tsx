@@ -6,7 +6,12 @@ import { useSaleStatus } from '@/hooks/useSaleStatus';
 
 import { Badge, type IconName, type StatusTone } from './ui';
 
-export const SALE_STATUS_STYLES: Record<SaleStatus, { tone: StatusTone; icon: IconName }> = {
+interface StatusStyle {
+  tone: StatusTone;
+  icon: IconName;
+}
+
+const STYLE_BY_STATUS: Record<SaleStatus, StatusStyle> = {
   pending: { tone: 'warning', icon: 'time-outline' },
   approved: { tone: 'positive', icon: 'checkmark-circle' },
   refused: { tone: 'negative', icon: 'close-circle' },
@@ -15,11 +20,20 @@ export const SALE_STATUS_STYLES: Record<SaleStatus, { tone: StatusTone; icon: Ic
   expired: { tone: 'neutral', icon: 'remove-circle' },
 };
 
+/** `status` comes from `useSaleStatus`. */
+export function getSaleStatusStyle(sale: Sale, status: SaleStatus): StatusStyle {
+  return STYLE_BY_STATUS[sale.isRefundInProgress ? 'pending' : status];
+}
+
 export function SaleStatusBadge({ sale, hasIcon = false }: { sale: Sale; hasIcon?: boolean }): ReactElement {
   const { t } = useTranslation();
   const status = useSaleStatus(sale);
-  const { tone, icon } = SALE_STATUS_STYLES[status];
-  const label = sale.statusReason === 'canceled' ? t('sales.canceled') : t(`sales.statuses.${status}`);
+  const { tone, icon } = getSaleStatusStyle(sale, status);
 
-  return <Badge label={label} tone={tone} icon={hasIcon ? icon : undefined} />;
+  function getLabel(): string {
+    if (sale.isRefundInProgress) return t('sales.refunding');
+    return sale.statusReason === 'canceled' ? t('sales.canceled') : t(`sales.statuses.${status}`);
+  }
+
+  return <Badge label={getLabel()} tone={tone} icon={hasIcon ? icon : undefined} />;
 }

@@ -9,7 +9,7 @@ import { useOperation } from './useOperation';
 /** The target of the audit event. */
 export type ExportKind = 'statement' | 'sales' | 'receivables' | 'reports';
 
-export interface ExportTask<Row> {
+interface ExportTask<Row> {
   isRunning: boolean;
   writtenRowCount: number;
   /** Undefined until an export finishes, and empty if it found no rows. */

@@ -7,7 +7,7 @@ import { getBalancesQuery } from '@/services/balances';
 import { useCompany } from './useCompany';
 import { useLiveQuery } from './useLiveQuery';
 
-export interface PayoutSource {
+interface PayoutSource {
   /** Null draws on all units. */
   unitId: string | null;
   /** Undefined until the balances are known. */

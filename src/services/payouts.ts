@@ -1,12 +1,6 @@
-import {
-  addCalendarDays,
-  getSaoPauloDayStart,
-  type CompanyCollections,
-  type DateRange,
-  type PayoutKind,
-  type PayoutStatus,
-} from '@vintem/domain';
+import type { CompanyCollections, DateRange, PayoutKind, PayoutStatus } from '@vintem/domain';
 
+import { buildDayFilters } from './dayFilters';
 import { buildDocument, buildUnitQuery, type DocumentSource, type QuerySource, type UnitScope } from './live/sources';
 
 const COLLECTION_BY_KIND = { withdrawal: 'withdrawals', bill: 'billPayments', refund: 'saleRefunds' } as const;
@@ -29,11 +23,7 @@ export function getPayoutsQuery<Kind extends PayoutKind>(
   { range, status }: { range: DateRange | null; status: PayoutStatus | null },
 ): QuerySource<PayoutOfKind<Kind>> {
   return buildUnitQuery(scope, COLLECTION_BY_KIND[kind], {
-    where: [
-      status !== null && ['status', '==', status],
-      range !== null && ['createdAt', '>=', getSaoPauloDayStart(range.from).toISOString()],
-      range !== null && ['createdAt', '<', getSaoPauloDayStart(addCalendarDays(range.to, 1)).toISOString()],
-    ],
+    where: [status !== null && ['status', '==', status], ...buildDayFilters('createdAt', range)],
     orderBy: [['createdAt', 'desc']],
   });
 }

@@ -1,4 +1,4 @@
-import type { Receivable, ReceivableStatus } from '@vintem/domain';
+import { type DateRange, type Receivable, type ReceivableStatus } from '@vintem/domain';
 
 import { buildUnitQuery, type QuerySource, type UnitScope } from './live/sources';
 
@@ -8,9 +8,17 @@ export function getDayReceivablesQuery(scope: UnitScope, dueDate: string): Query
 }
 
 /** Scheduled receivables start with the next one due; the others, with the latest. */
-export function getReceivablesByStatusQuery(scope: UnitScope, status: ReceivableStatus): QuerySource<Receivable> {
+export function getReceivablesByStatusQuery(
+  scope: UnitScope,
+  status: ReceivableStatus,
+  dueDates: DateRange | null = null,
+): QuerySource<Receivable> {
   return buildUnitQuery(scope, 'receivables', {
-    where: [['status', '==', status]],
+    where: [
+      ['status', '==', status],
+      dueDates !== null && ['dueDate', '>=', dueDates.from],
+      dueDates !== null && ['dueDate', '<=', dueDates.to],
+    ],
     orderBy: [['dueDate', status === 'scheduled' ? 'asc' : 'desc']],
   });
 }

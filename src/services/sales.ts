@@ -1,16 +1,6 @@
-import {
-  addCalendarDays,
-  getSaoPauloDayStart,
-  openPayoutStatuses,
-  type DateRange,
-  type PaymentMethod,
-  type Receivable,
-  type Sale,
-  type SaleFee,
-  type SaleRefund,
-  type SaleStatus,
-} from '@vintem/domain';
+import type { DateRange, PaymentMethod, Receivable, Sale, SaleFee, SaleStatus } from '@vintem/domain';
 
+import { buildDayFilters } from './dayFilters';
 import { buildDocument, buildUnitQuery, type DocumentSource, type QuerySource, type UnitScope } from './live/sources';
 
 export interface SaleFilters {
@@ -31,8 +21,7 @@ export function getSalesQuery(scope: UnitScope, filters: SaleFilters, limit?: nu
       status !== null && ['status', '==', status],
       deviceId !== null && ['deviceId', '==', deviceId],
       searchTerms.length > 0 && ['searchTerms', 'array-contains-any', searchTerms],
-      range !== null && ['occurredAt', '>=', getSaoPauloDayStart(range.from).toISOString()],
-      range !== null && ['occurredAt', '<', getSaoPauloDayStart(addCalendarDays(range.to, 1)).toISOString()],
+      ...buildDayFilters('occurredAt', range),
     ],
     orderBy: [['occurredAt', 'desc']],
     limit,
@@ -54,13 +43,4 @@ function getSaleScope({ companyId, unitId }: Sale): UnitScope {
 /** In no particular order. */
 export function getSaleReceivablesQuery(sale: Sale): QuerySource<Receivable> {
   return buildUnitQuery(getSaleScope(sale), 'receivables', { where: [['saleId', '==', sale.id]] });
-}
-
-export function getOpenSaleRefundsQuery(sale: Sale): QuerySource<SaleRefund> {
-  return buildUnitQuery(getSaleScope(sale), 'saleRefunds', {
-    where: [
-      ['saleId', '==', sale.id],
-      ['status', 'in', openPayoutStatuses],
-    ],
-  });
 }

@@ -1,13 +1,6 @@
-import {
-  addCalendarDays,
-  getSaoPauloDayStart,
-  type ClosingBalance,
-  type DateRange,
-  type EntryType,
-  type PaymentMethod,
-  type StatementEntry,
-} from '@vintem/domain';
+import type { ClosingBalance, DateRange, EntryType, PaymentMethod, StatementEntry } from '@vintem/domain';
 
+import { buildDayFilters } from './dayFilters';
 import { buildDocument, buildUnitQuery, type DocumentSource, type QuerySource, type UnitScope } from './live/sources';
 
 /**
@@ -36,8 +29,7 @@ export function getEntriesQuery(scope: UnitScope, filters: EntryFilters): QueryS
       method !== null && ['method', '==', method],
       deviceId !== null && ['deviceId', '==', deviceId],
       reconciled !== null && ['reconciled', '==', reconciled],
-      ['occurredAt', '>=', getSaoPauloDayStart(range.from).toISOString()],
-      ['occurredAt', '<', getSaoPauloDayStart(addCalendarDays(range.to, 1)).toISOString()],
+      ...buildDayFilters('occurredAt', range),
       isSettledReversal && ['kind', '>=', REVERSAL_KIND_RANGE.from],
       isSettledReversal && ['kind', '<=', REVERSAL_KIND_RANGE.to],
       isSettledReversal && ['availableDeltaCents', '!=', 0],

@@ -54,8 +54,7 @@ export function PayoutHistory<Kind extends PayoutKind>({
 
   const noMatch = (
     <EmptyState
-      icon="funnel-outline"
-      tone="neutral"
+      icon="search-outline"
       title={t('withdrawals.payout.noMatchTitle')}
       message={t('withdrawals.payout.noMatchMessage')}
       action={{ label: t('common.actions.clearFilters'), onPress: clearFilters }}
@@ -68,7 +67,7 @@ export function PayoutHistory<Kind extends PayoutKind>({
         <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
         <FilterChip
           label={t('common.status')}
-          allLabel={t('withdrawals.payout.allStatuses')}
+          allLabel={t('sales.list.allStatuses')}
           options={payoutStatuses.map((value) => ({ value, label: t(`withdrawals.payout.statuses.${value}`) }))}
           value={status}
           onChange={setStatus}

@@ -7,7 +7,7 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { usePayoutSourceName } from '@/hooks/usePayoutSourceName';
 import { getPayoutResultRoute } from '@/lib/payoutResultRoute';
 
-import { Amount, IconCircle, ListRow } from '../ui';
+import { Amount, IconCircle, ListRow, useIsCompactWidth } from '../ui';
 import { PayoutStatusBadge } from './PayoutStatusBadge';
 
 const ICON_BY_KIND = { withdrawal: 'arrow-up-outline', bill: 'barcode-outline' } as const;
@@ -20,6 +20,7 @@ interface PayoutRowProps {
 
 export function PayoutRow({ kind, payout, recipient }: PayoutRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const isCompactWidth = useIsCompactWidth();
   const { units } = useCompany();
   const { formatTime } = useDateFormat();
   const getSourceName = usePayoutSourceName();
@@ -28,7 +29,7 @@ export function PayoutRow({ kind, payout, recipient }: PayoutRowProps): ReactEle
 
   return (
     <ListRow
-      leading={<IconCircle icon={ICON_BY_KIND[kind]} tone={hasFailed ? 'negative' : 'info'} />}
+      leading={!isCompactWidth && <IconCircle icon={ICON_BY_KIND[kind]} tone={hasFailed ? 'negative' : 'info'} />}
       title={recipient}
       subtitle={units.length > 1 ? `${time} · ${getSourceName(payout.unitId)}` : time}
       trailing={

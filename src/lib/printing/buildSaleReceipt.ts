@@ -2,6 +2,7 @@ import type { Sale } from '@vintem/domain';
 import type { TFunction } from 'i18next';
 
 import type { DateFormat } from '../dateFormat';
+import { formatSaleCard } from '../saleText';
 import type { Receipt } from './receipt';
 
 /** Takes only the `Sale` document, which holds no fee and no net amount. */
@@ -12,7 +13,6 @@ export function buildSaleReceipt(
   unitName: string | null,
 ): Receipt {
   const statusChangedAt = sale.history.at(-1)?.at ?? sale.occurredAt;
-  const card = sale.cardLast4 && t('receipts.sale.cardValue', { brand: sale.cardBrand ?? '', last4: sale.cardLast4 });
 
   return {
     title: sale.status === 'refunded' ? t('receipts.sale.refundTitle') : t('receipts.sale.title'),
@@ -25,13 +25,13 @@ export function buildSaleReceipt(
         label: t('receipts.sale.installments'),
         value: sale.method === 'credit' ? t('receipts.sale.installmentCount', { count: sale.installments }) : null,
       },
-      { label: t('receipts.sale.card'), value: card?.trim() ?? null },
-      { label: t('receipts.sale.description'), value: sale.description },
-      { label: t('receipts.sale.payer'), value: sale.charge?.payerName ?? null },
+      { label: t('sales.references.card'), value: formatSaleCard(t, sale) || null },
+      { label: t('sales.references.description'), value: sale.description },
+      { label: t('sales.references.payer'), value: sale.charge?.payerName ?? null },
       { label: t('common.unit'), value: unitName },
-      { label: t('receipts.sale.nsu'), value: sale.nsu },
-      { label: t('receipts.sale.authorizationCode'), value: sale.authorizationCode },
-      { label: t('receipts.sale.endToEndId'), value: sale.endToEndId },
+      { label: t('sales.references.nsu'), value: sale.nsu },
+      { label: t('sales.references.authorizationCode'), value: sale.authorizationCode },
+      { label: t('sales.references.endToEndId'), value: sale.endToEndId },
       { label: t('receipts.sale.id'), value: sale.id },
     ],
   };

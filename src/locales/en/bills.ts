@@ -12,7 +12,7 @@ export const bills: typeof ptBR = {
     question: 'Which bill do you want to pay?',
     label: 'Slip line',
     placeholder: 'Type or paste the numbers',
-    hint: 'These are the 47 or 48 numbers next to the barcode.',
+    hint: 'The long row of digits next to the barcode.',
     paste: 'Paste',
     nothingToPaste: "Copy the slip's numbers and tap here again.",
   },

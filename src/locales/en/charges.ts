@@ -43,7 +43,6 @@ export const charges: typeof ptBR = {
   slip: {
     pending: 'Waiting for payment',
     line: 'Slip line',
-    payer: 'Payer',
     hint: 'The bank can take a few business days to confirm the payment. The sale is approved automatically.',
     sharePdf: 'Send slip as PDF',
     shareLine: 'Send the slip line',
@@ -58,7 +57,6 @@ export const charges: typeof ptBR = {
     amount: 'Amount',
     issueDate: 'Issue date',
     reference: 'Document number',
-    description: 'Description',
     cutLine: 'Cut along the dotted line',
     barcode: 'Slip barcode',
     clearingForm: 'Clearing form',
@@ -79,13 +77,10 @@ export const charges: typeof ptBR = {
     timedOut: 'Charge expired',
     canceled: 'Charge canceled',
     message: 'This code no longer works. If the customer paid in time, the sale is approved when the money arrives.',
-    chargeAgain: 'Charge again',
   },
   paid: {
     pix: 'PIX received',
     slip: 'Slip paid',
-    description: 'Description',
   },
   closed: { title: 'There is no open charge', message: 'Check the payment’s status in the sale details.' },
-  viewSale: 'View the sale',
 };

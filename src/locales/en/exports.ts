@@ -28,10 +28,10 @@ export const exportsText: typeof ptBR = {
   },
   receivables: {
     title: 'Export receivables',
-    fileNames: { scheduled: 'receivables-scheduled', settled: 'receivables-paid', withheld: 'receivables-withheld' },
+    fileNames: { scheduled: 'receivables-scheduled', settled: 'receivables-settled', withheld: 'receivables-withheld' },
     descriptions: {
-      scheduled: 'Everything you have yet to receive',
-      settled: 'Everything that has reached your balance',
+      scheduled: 'What you have yet to receive',
+      settled: 'What has reached your balance',
       withheld: 'Because of a refund or chargeback',
     },
   },

@@ -14,7 +14,6 @@ export const home: typeof ptBR = {
     storedTitle: 'Sales on {{date}}',
     live: 'Live',
     saleCount: 'Sales',
-    averageTicket: 'Average ticket',
     lastSale: 'Latest',
     chart: 'Sales by hour. The peak was at {{hour}}:00, with {{amount}}.',
   },

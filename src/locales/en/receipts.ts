@@ -17,13 +17,6 @@ export const receipts: typeof ptBR = {
     installments: 'Installments',
     installmentCount_one: 'Single payment',
     installmentCount_other: '{{count}}x',
-    card: 'Card',
-    cardValue: '{{brand}} ending in {{last4}}',
-    description: 'Description',
-    payer: 'Payer',
-    nsu: 'NSU',
-    authorizationCode: 'Authorization',
-    endToEndId: 'PIX ID',
     id: 'Sale ID',
   },
 };

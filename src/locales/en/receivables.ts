@@ -24,7 +24,6 @@ export const receivables: typeof ptBR = {
     },
     settled: { title: 'No settlements yet', message: 'Settlements show here once they reach your balance.' },
     withheld: { title: 'Nothing withheld', message: 'An amount is only withheld after a refund or a chargeback.' },
-    newCharge: 'New charge',
   },
   holidays: {
     newYear: 'New Year’s Day',

@@ -83,19 +83,12 @@ export const reports: typeof ptBR = {
     startOfDay: 'at the start of {{date}}',
     endOfDay: 'at the end of {{date}}',
     now: 'now',
-    lines: {
-      settlement: 'Settlements',
-      refund: 'Refunds',
-      withdrawal: 'Withdrawals',
-      bill: 'Bills paid',
-    },
+
     byUnit: 'Current balance by unit',
     receivablesNote: 'Each sale joins the balance on its settlement day, less its fee. See what is still to come.',
-    negative: {
-      title: 'Why is the balance negative?',
-      pastTitle: 'The balance was negative on that date',
+    pastNegative: {
+      title: 'The balance was negative on that date',
       cause: 'A sale that was already settled was refunded or charged back, and the balance did not cover it.',
-      remedy: 'The next settlements go toward the missing {{amount}}.',
     },
   },
   forecast: {

@@ -2,7 +2,6 @@ import type { sales as ptBR } from '../pt-BR/sales';
 
 export const sales: typeof ptBR = {
   title: 'Sales',
-  newCharge: 'New charge',
   statuses: {
     pending: 'Pending',
     approved: 'Approved',
@@ -12,14 +11,15 @@ export const sales: typeof ptBR = {
     expired: 'Expired',
   },
   canceled: 'Canceled',
+  refunding: 'Refunding',
   refusalReasons: {
     deviceBlocked: 'The device was blocked.',
     deviceUnregistered: 'The device is not registered to the company.',
-    companyNotActive: "The company's account was not active.",
+    companyNotActive: 'The company was not active.',
     insufficientFunds: 'The customer had no funds or credit left.',
     issuerDeclined: "The customer's bank declined it.",
   },
-  row: { due: 'due {{date}}', cardLast4: 'ending\u00a0{{digits}}' },
+  row: { due: 'due {{date}}', cardLast4: 'card\u00a0{{digits}}' },
   list: {
     allStatuses: 'All statuses',
     dayTotal_one: '{{count}} approved · {{amount}}',
@@ -37,7 +37,7 @@ export const sales: typeof ptBR = {
   },
   detail: {
     title: 'Sale details',
-    methodInInstallments: '{{method}} in {{installments}}x',
+    methodInInstallments: '{{method}} in {{installments}} installments',
     notFoundTitle: 'Sale not found',
     notFoundMessage: 'It may belong to another company. Look for it in the sales list.',
     seeSales: 'See sales',
@@ -48,8 +48,7 @@ export const sales: typeof ptBR = {
     pendingSlip: 'Not paid yet. It is due on {{date}}.',
     expired: 'The time ran out with no payment.',
     canceled: 'This charge was canceled before it was paid.',
-    refundInProgressTitle: 'Refund in progress',
-    refundInProgress: 'We are waiting for the bank to confirm. If the refund fails, the money comes back to you.',
+    refundInProgress: 'We are waiting for the bank to confirm. If the refund fails, the sale stands again.',
     refunded: 'The amount of this sale was returned to the customer.',
     chargeback:
       'The customer disputed the purchase with their bank. The money is withheld, and comes back if the dispute is won.',
@@ -61,7 +60,7 @@ export const sales: typeof ptBR = {
     net: 'You receive',
     netReceived: 'You received',
     netWithheld: 'Net withheld',
-    feeReturned: 'The fee is not charged on this sale.',
+    feeReturned: 'The fee was returned to you.',
     share: 'Your share of the sale',
   },
   installments: {
@@ -74,7 +73,7 @@ export const sales: typeof ptBR = {
     payer: 'Payer',
     dueDate: 'Due date',
     card: 'Card',
-    cardLast4: 'ending {{digits}}',
+    cardLast4: 'ending in {{digits}}',
     archivedUnit: '{{name}} (archived)',
     nsu: 'NSU',
     authorizationCode: 'Authorization',
@@ -110,6 +109,7 @@ export const sales: typeof ptBR = {
   },
   actions: {
     more: 'More options',
+    seeSale: 'See sale',
     openCharge: 'Open charge',
     chargeByPix: 'Charge by PIX',
     chargeAgain: 'Charge again',

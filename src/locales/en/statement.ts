@@ -47,11 +47,13 @@ export const statement: typeof ptBR = {
   },
   row: {
     receivable: 'receivable',
+    unsettled: 'before settlement',
     fee: 'fee {{amount}}',
     net: 'Net {{amount}}',
     installment: 'Installment {{installment}}',
     availablePart: 'In balance: {{amount}}',
     reconciled: 'Reconciled',
+    ownersOnly: 'Only owners see the details',
     reconciledBy: 'Reconciled by {{name}}',
     toggle: 'Reconciled: {{title}}, {{time}}',
     select: 'Select: {{title}}, {{time}}',
@@ -59,7 +61,7 @@ export const statement: typeof ptBR = {
   selection: {
     start: 'Reconcile several',
     title: 'Reconcile',
-    hint: 'Tick what you checked',
+    hint: 'Select what you checked',
     count_one: '{{formattedCount}} entry',
     count_other: '{{formattedCount}} entries',
   },
@@ -74,7 +76,7 @@ export const statement: typeof ptBR = {
   },
   empty: {
     title: 'No entries this month',
-    message: "Sales, fees, settlements, withdrawals and bills appear here, with each day's balance.",
+    message: "Everything that comes in and goes out appears here, with each day's balance.",
     periodTitle: 'No entries in this period',
     noMatchTitle: 'No entries found',
     noMatchMessage: 'Try another period or fewer filters.',

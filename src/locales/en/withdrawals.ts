@@ -4,6 +4,7 @@ export const withdrawals: typeof ptBR = {
   title: 'Withdraw',
   historyLink: 'History',
   withdrawAll: 'Withdraw all',
+  withdrawAgain: 'Make another withdrawal',
   recipient: 'To',
   pixKey: 'PIX key',
   destination: {
@@ -31,7 +32,6 @@ export const withdrawals: typeof ptBR = {
     cost: { settled: 'Taken from your balance', scheduled: 'You no longer receive' },
     warning: "The customer gets the full amount back and the fee is returned to you. This can't be undone.",
     reason: 'Confirm the refund of {{amount}}',
-    seeSale: 'See sale',
   },
   payout: {
     available: 'Available: {{amount}}',
@@ -54,7 +54,6 @@ export const withdrawals: typeof ptBR = {
     recovered: 'This is the result of the request you had already sent. No other was made.',
     inProgress: "We're waiting for the bank to confirm. You can leave this screen: we'll alert you if it fails.",
     statuses: { requested: 'Requested', processing: 'In progress', paid: 'Paid', failed: 'Failed' },
-    allStatuses: 'All statuses',
     noMatchTitle: 'Nothing matches these filters',
     noMatchMessage: 'Choose another period or status.',
     failReasons: {

@@ -67,9 +67,9 @@ export const bills = {
   savedBill: {
     title: 'Conta salva',
     pay: 'Pagar agora',
-    delete: 'Excluir conta',
-    deleteTitle: 'Excluir esta conta?',
+    delete: 'Remover da lista',
+    deleteTitle: 'Remover esta conta da lista?',
     deleteMessage: 'A conta de {{payee}} sai da lista sem ser paga, e não avisamos mais do vencimento.',
-    deleted: 'Conta excluída',
+    deleted: 'Conta removida da lista',
   },
 };

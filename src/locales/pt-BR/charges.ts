@@ -41,8 +41,7 @@ export const charges = {
   slip: {
     pending: 'Aguardando pagamento',
     line: 'Linha digitável',
-    payer: 'Pagador',
-    hint: 'O banco pode levar alguns dias úteis para confirmar o pagamento. A venda é aprovada sozinha.',
+    hint: 'O banco pode levar alguns dias úteis para confirmar o pagamento. A venda é aprovada automaticamente.',
     sharePdf: 'Enviar boleto em PDF',
     shareLine: 'Enviar a linha digitável',
   },
@@ -56,7 +55,6 @@ export const charges = {
     amount: 'Valor do documento',
     issueDate: 'Data do documento',
     reference: 'Número do documento',
-    description: 'Descrição',
     cutLine: 'Corte na linha pontilhada',
     barcode: 'Código de barras do boleto',
     clearingForm: 'Ficha de compensação',
@@ -77,13 +75,10 @@ export const charges = {
     timedOut: 'Cobrança expirada',
     canceled: 'Cobrança cancelada',
     message: 'Este código não vale mais. Se o cliente pagou a tempo, a venda é aprovada assim que o dinheiro chegar.',
-    chargeAgain: 'Cobrar de novo',
   },
   paid: {
     pix: 'Pix recebido',
     slip: 'Boleto pago',
-    description: 'Descrição',
   },
   closed: { title: 'Não há cobrança em aberto', message: 'Confira a situação do pagamento nos detalhes da venda.' },
-  viewSale: 'Ver a venda',
 };

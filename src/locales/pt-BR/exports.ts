@@ -28,8 +28,8 @@ export const exportsText = {
     title: 'Exportar repasses',
     fileNames: { scheduled: 'repasses-agendados', settled: 'repasses-pagos', withheld: 'repasses-retidos' },
     descriptions: {
-      scheduled: 'Tudo o que você ainda vai receber',
-      settled: 'Tudo o que já caiu no saldo',
+      scheduled: 'O que você ainda vai receber',
+      settled: 'O que já caiu no saldo',
       withheld: 'Por estorno ou contestação',
     },
   },

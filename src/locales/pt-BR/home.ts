@@ -12,7 +12,6 @@ export const home = {
     storedTitle: 'Vendas de {{date}}',
     live: 'Ao vivo',
     saleCount: 'Vendas',
-    averageTicket: 'Ticket médio',
     lastSale: 'Última',
     chart: 'Vendas por hora. O pico foi às {{hour}}h, com {{amount}}.',
   },
@@ -25,7 +24,7 @@ export const home = {
     negativeTitle: 'Saldo negativo',
     negativeUnitsTitle: 'Saldo negativo em {{units}}',
     negativeMessage:
-      'Um estorno ou uma contestação retirou dinheiro já repassado. Os próximos repasses cobrem os {{amount}} que faltam, e até lá você saca menos.',
+      'Um estorno ou uma contestação retirou dinheiro já repassado. Os próximos repasses cobrem os {{amount}} que faltam, e até lá o limite de saque fica menor.',
   },
   nextReceivable: {
     title: 'Próximo repasse',

@@ -15,13 +15,6 @@ export const receipts = {
     installments: 'Parcelas',
     installmentCount_one: 'À vista',
     installmentCount_other: '{{count}}x',
-    card: 'Cartão',
-    cardValue: '{{brand}} final {{last4}}',
-    description: 'Descrição',
-    payer: 'Pagador',
-    nsu: 'NSU',
-    authorizationCode: 'Autorização',
-    endToEndId: 'ID do Pix',
     id: 'ID da venda',
   },
 };

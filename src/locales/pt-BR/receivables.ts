@@ -22,7 +22,6 @@ export const receivables = {
     },
     settled: { title: 'Nenhum repasse pago ainda', message: 'Os repasses aparecem aqui depois que caem no seu saldo.' },
     withheld: { title: 'Nenhum valor retido', message: 'Um valor só fica retido se houver estorno ou contestação.' },
-    newCharge: 'Nova cobrança',
   },
   holidays: {
     newYear: 'Ano-Novo',

@@ -81,19 +81,12 @@ export const reports = {
     startOfDay: 'no início de {{date}}',
     endOfDay: 'no fim de {{date}}',
     now: 'agora',
-    lines: {
-      settlement: 'Repasses',
-      refund: 'Estornos',
-      withdrawal: 'Saques',
-      bill: 'Contas pagas',
-    },
+
     byUnit: 'Saldo atual por unidade',
     receivablesNote: 'Cada venda entra no saldo no dia do repasse, já sem a taxa. Veja o que falta receber.',
-    negative: {
-      title: 'Por que o saldo está negativo?',
-      pastTitle: 'O saldo estava negativo nessa data',
+    pastNegative: {
+      title: 'O saldo estava negativo nessa data',
       cause: 'Uma venda já repassada foi estornada ou contestada, e o saldo não cobria o valor.',
-      remedy: 'Os próximos repasses abatem os {{amount}} que faltam.',
     },
   },
   forecast: {

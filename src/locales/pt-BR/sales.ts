@@ -1,6 +1,5 @@
 export const sales = {
   title: 'Vendas',
-  newCharge: 'Nova cobrança',
   statuses: {
     pending: 'Aguardando',
     approved: 'Aprovada',
@@ -10,10 +9,11 @@ export const sales = {
     expired: 'Expirada',
   },
   canceled: 'Cancelada',
+  refunding: 'Em estorno',
   refusalReasons: {
     deviceBlocked: 'A maquininha estava bloqueada.',
     deviceUnregistered: 'A maquininha não está cadastrada na empresa.',
-    companyNotActive: 'A conta da empresa não estava ativa.',
+    companyNotActive: 'A empresa não estava ativa.',
     insufficientFunds: 'O cliente estava sem saldo ou limite.',
     issuerDeclined: 'O banco do cliente não autorizou.',
   },
@@ -46,8 +46,7 @@ export const sales = {
     pendingSlip: 'Ainda não foi pago. Vence em {{date}}',
     expired: 'O prazo terminou sem pagamento.',
     canceled: 'Esta cobrança foi cancelada antes do pagamento.',
-    refundInProgressTitle: 'Estorno em andamento',
-    refundInProgress: 'Estamos aguardando a confirmação do banco. Se o estorno falhar, o valor volta para você.',
+    refundInProgress: 'Estamos aguardando a confirmação do banco. Se o estorno falhar, a venda volta a valer.',
     refunded: 'O valor desta venda foi devolvido ao cliente.',
     chargeback: 'O cliente contestou a compra no banco. O valor fica retido, e volta se a disputa for ganha.',
   },
@@ -58,7 +57,7 @@ export const sales = {
     net: 'Você recebe',
     netReceived: 'Você recebeu',
     netWithheld: 'Líquido retido',
-    feeReturned: 'A taxa não é cobrada nesta venda.',
+    feeReturned: 'A taxa foi devolvida a você.',
     share: 'Parte da venda que fica com você',
   },
   installments: {
@@ -107,6 +106,7 @@ export const sales = {
   },
   actions: {
     more: 'Mais opções',
+    seeSale: 'Ver venda',
     openCharge: 'Abrir cobrança',
     chargeByPix: 'Cobrar por Pix',
     chargeAgain: 'Cobrar de novo',

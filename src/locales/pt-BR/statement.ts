@@ -45,10 +45,12 @@ export const statement = {
   },
   row: {
     receivable: 'a receber',
+    unsettled: 'antes do repasse',
     fee: 'taxa {{amount}}',
     net: 'Líquido {{amount}}',
     installment: 'Parcela {{installment}}',
     availablePart: 'No saldo: {{amount}}',
+    ownersOnly: 'Só o proprietário vê os detalhes',
     reconciled: 'Conciliado',
     reconciledBy: 'Conciliado por {{name}}',
     toggle: 'Conciliado: {{title}}, {{time}}',

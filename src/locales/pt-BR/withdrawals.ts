@@ -2,6 +2,7 @@ export const withdrawals = {
   title: 'Sacar',
   historyLink: 'Histórico',
   withdrawAll: 'Sacar tudo',
+  withdrawAgain: 'Fazer outro saque',
   recipient: 'Para',
   pixKey: 'Chave Pix',
   destination: {
@@ -29,7 +30,6 @@ export const withdrawals = {
     cost: { settled: 'Sai do seu saldo', scheduled: 'Você deixa de receber' },
     warning: 'O cliente recebe o valor inteiro de volta e a taxa é devolvida a você. Não dá para desfazer.',
     reason: 'Confirme o estorno de {{amount}}',
-    seeSale: 'Ver venda',
   },
   payout: {
     available: 'Disponível: {{amount}}',
@@ -52,7 +52,6 @@ export const withdrawals = {
     recovered: 'Este é o resultado do pedido que você já tinha enviado. Nenhum outro foi feito.',
     inProgress: 'Estamos esperando a confirmação do banco. Pode sair desta tela: se não der certo, avisamos você.',
     statuses: { requested: 'Solicitado', processing: 'Em andamento', paid: 'Pago', failed: 'Falhou' },
-    allStatuses: 'Todas as situações',
     noMatchTitle: 'Nada com esses filtros',
     noMatchMessage: 'Escolha outro período ou outra situação.',
     failReasons: {

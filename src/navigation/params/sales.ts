@@ -4,4 +4,4 @@ export type SalesParams = {
   SaleDetail: { saleId: string };
 };
 
-export type SalesTabParams = { deviceId?: string; range?: DateRange } | undefined;
+export type SalesTabParams = { deviceId?: string | null; range?: DateRange } | undefined;

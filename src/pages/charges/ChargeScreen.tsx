@@ -37,7 +37,7 @@ export function ChargeScreen(): ReactElement {
             tone="neutral"
             title={t('charges.closed.title')}
             message={t('charges.closed.message')}
-            action={{ label: t('charges.viewSale'), onPress: () => navigation.popTo('SaleDetail', { saleId }) }}
+            action={{ label: t('sales.actions.seeSale'), onPress: () => navigation.popTo('SaleDetail', { saleId }) }}
           />
         )}
       </QueryBoundary>

@@ -79,11 +79,11 @@ function renderClearingForm(t: TFunction, { sale, line, issuer }: Slip): Markup 
       ${
         sale.description &&
         html`<tr>
-          <td colspan="4"><small>${t('charges.slipPdf.description')}</small>${sale.description}</td>
+          <td colspan="4"><small>${t('sales.references.description')}</small>${sale.description}</td>
         </tr>`
       }
       <tr>
-        <td colspan="4"><small>${t('charges.slip.payer')}</small>${payerName} · ${payerTaxIdDisplay}</td>
+        <td colspan="4"><small>${t('sales.references.payer')}</small>${payerName} · ${payerTaxIdDisplay}</td>
       </tr>
     </table>
     <p class="note secondary">${t('charges.slipPdf.clearingForm')}</p>

@@ -4,9 +4,6 @@ export interface BalanceOverview {
   availableCents: number;
   /** Lower than a unit's balance while another unit is negative. */
   spendableCents: number;
-  negativeUnitIds: string[];
-  /** The sum of the negative balances, as a positive amount. */
-  deficitCents: number;
 }
 
 /** `balances` covers all of the member's units, because a negative one limits payouts from the others. */
@@ -15,11 +12,9 @@ export function buildBalanceOverview(
   selectedUnitId: string | null,
 ): BalanceOverview {
   const selectedBalances = balances.filter(({ unitId }) => selectedUnitId === null || unitId === selectedUnitId);
-  const negativeBalances = balances.filter(({ availableCents }) => availableCents < 0);
+
   return {
     availableCents: sumBy(selectedBalances, ({ availableCents }) => availableCents),
     spendableCents: getSpendableCents(balances, selectedUnitId),
-    negativeUnitIds: negativeBalances.map(({ unitId }) => unitId),
-    deficitCents: sumBy(negativeBalances, ({ availableCents }) => -availableCents),
   };
 }

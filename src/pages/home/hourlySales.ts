@@ -3,7 +3,7 @@ import { sumBy, type SalesSummary } from '@vintem/domain';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MIN_BAR_COUNT = 9;
 
-export interface HourlySales {
+interface HourlySales {
   hour: number;
   cents: number;
 }

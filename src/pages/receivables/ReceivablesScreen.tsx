@@ -1,5 +1,13 @@
 import { useRoute } from '@react-navigation/native';
-import { addCalendarMonths, getMonth, MAX_INSTALLMENTS, type ReceivableCell } from '@vintem/domain';
+import {
+  addCalendarMonths,
+  getMonth,
+  getMonthRange,
+  MAX_INSTALLMENTS,
+  receivableStatuses,
+  type ReceivableCell,
+  type ReceivableStatus,
+} from '@vintem/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,28 +24,37 @@ import { ReceivablesCalendar } from './components/ReceivablesCalendar';
 import { ReceivablesList } from './components/ReceivablesList';
 import { ReceivablesTotal } from './components/ReceivablesTotal';
 import { useReceivableCells } from './hooks/useReceivableCells';
+import { findNextDueDate } from './receivableTotals';
 
 export function ReceivablesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const initialDate = useRoute<AppRoute<'Receivables'>>().params?.date;
   const [isList, setIsList] = useState(false);
-  const currentMonth = getMonth(useToday());
+  const [status, setStatus] = useState<ReceivableStatus>('scheduled');
+  const [monthChoice, setMonthChoice] = useState<{ month: string; initialDate: string | undefined }>();
+  const today = useToday();
+  const currentMonth = getMonth(today);
   // The previous month covers a settlement that is running late; the extra month, a move to a banking day.
   const openMonths = {
     from: addCalendarMonths(currentMonth, -1),
     to: addCalendarMonths(currentMonth, MAX_INSTALLMENTS + 1),
   };
   const cellsQuery = useReceivableCells(openMonths);
+  // A link to another date replaces the chosen month.
+  const chosenMonth = monthChoice?.initialDate === initialDate ? monthChoice?.month : undefined;
+  const month = chosenMonth ?? getMonth(initialDate ?? findNextDueDate(cellsQuery.data ?? []) ?? today);
 
   function renderContent(cells: ReceivableCell[]): ReactElement {
     const header = <ReceivablesTotal cells={cells} />;
-    if (isList) return <ReceivablesList header={header} />;
+    if (isList) return <ReceivablesList header={header} status={status} onStatusChange={setStatus} />;
     return (
       <ReceivablesCalendar
         key={initialDate}
         header={header}
         initialDate={initialDate}
+        month={month}
+        onMonthChange={(nextMonth) => setMonthChoice({ month: nextMonth, initialDate })}
         openMonths={openMonths}
         openCells={cells}
       />
@@ -50,7 +67,10 @@ export function ReceivablesScreen(): ReactElement {
       isScrollable={false}
       headerActions={
         <>
-          <ReceivablesExportButton />
+          <ReceivablesExportButton
+            statuses={isList ? [status] : receivableStatuses}
+            dueDates={isList ? null : getMonthRange(month)}
+          />
           <IconButton
             icon={isList ? 'calendar-outline' : 'list-outline'}
             label={isList ? t('receivables.showCalendar') : t('receivables.showList')}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NegativeBalanceBanner } from '@/components/NegativeBalanceBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import {
@@ -24,7 +25,6 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useNow';
 
 import { BalanceLines } from './components/BalanceLines';
-import { NegativeBalanceBanner } from './components/NegativeBalanceBanner';
 import { UnitBalances } from './components/UnitBalances';
 import { useBalanceExplanation } from './hooks/useBalanceExplanation';
 
@@ -61,7 +61,13 @@ export function BalanceExplanationScreen(): ReactElement {
             <SummaryCard title={summaryTitle}>
               <Amount cents={explanation.closingCents} size="display" tone="onSummary" />
             </SummaryCard>
-            <NegativeBalanceBanner balances={balances} closingCents={explanation.closingCents} />
+            <NegativeBalanceBanner balances={balances} />
+            {explanation.closingCents < 0 && balances.every((balance) => balance.availableCents >= 0) && (
+              <Banner
+                title={t('reports.balance.pastNegative.title')}
+                message={t('reports.balance.pastNegative.cause')}
+              />
+            )}
             <SectionHeader title={t('reports.balance.linesTitle')} />
             <BalanceLines explanation={explanation} range={range} />
             {selectedUnit === null && <UnitBalances balances={balances} />}

@@ -29,7 +29,7 @@ export function DailyClosingScreen(): ReactElement {
   const { data: closing, isLive } = closingQuery;
 
   function openSales(): void {
-    const params = { deviceId: deviceId ?? undefined, range: { from: date, to: date } };
+    const params = { deviceId, range: { from: date, to: date } };
     navigation.popTo('Tabs', { screen: 'Sales', params });
   }
 

@@ -4,7 +4,7 @@ const MIN_TICK_STEP_CENTS = 100;
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_STEP_FACTORS = [1, 2, 5, 10];
 
-export interface ValueAxis {
+interface ValueAxis {
   minCents: number;
   maxCents: number;
   /** Round amounts within the bounds, ascending. Zero is always one of them. */

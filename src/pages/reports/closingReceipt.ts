@@ -5,7 +5,7 @@ import type { Receipt, ReceiptRow } from '@/lib/printing/receipt';
 
 import type { CountedAmount, DailyClosing } from './dailyClosing';
 
-export interface ClosingHeading {
+interface ClosingHeading {
   dateText: string;
   unitName: string;
   deviceLabel: string;

@@ -13,7 +13,7 @@ export interface CountedAmount {
   grossCents: number;
 }
 
-export interface ClosingTotals {
+interface ClosingTotals {
   approved: CountedAmount;
   refused: CountedAmount;
   /** Refunds and chargebacks made that day, less that day's reinstatements. */

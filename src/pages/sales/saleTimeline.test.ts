@@ -25,8 +25,8 @@ function buildInstallments(settledDays: (number | null)[]): TimelineInput['insta
 
 function buildTimeline(history: StatusChange[], overrides: Partial<TimelineInput> = {}) {
   const { status } = history[history.length - 1];
-  const sale = { status, history, charge: CHARGE };
-  return buildSaleTimeline({ sale, status, installments: [], isRefundInProgress: false, ...overrides });
+  const sale = { status, history, charge: CHARGE, isRefundInProgress: false };
+  return buildSaleTimeline({ sale, status, installments: [], ...overrides });
 }
 
 function listNames(...parameters: Parameters<typeof buildTimeline>) {

@@ -27,12 +27,11 @@ export interface InstallmentEvent {
 }
 
 interface TimelineInput {
-  sale: Pick<Sale, 'status' | 'history' | 'charge'>;
+  sale: Pick<Sale, 'status' | 'history' | 'charge' | 'isRefundInProgress'>;
   /** From `getSaleStatusAt`. */
   status: SaleStatus;
   /** In installment order. Empty for a role that may not see them. */
   installments: Installment[];
-  isRefundInProgress: boolean;
 }
 
 function getEventName({ status, reason }: StatusChange, isUnconfirmed: boolean): SaleEventName {
@@ -45,10 +44,10 @@ function buildEvent(name: SaleEventName, at: string | null): SaleEvent {
   return { kind: 'event', name, at, debitedCents: 0, withheldCents: 0 };
 }
 
-function listStatusEvents({ sale, installments, isRefundInProgress }: TimelineInput): SaleEvent[] {
+function listStatusEvents({ sale, installments }: TimelineInput): SaleEvent[] {
   return sale.history.map((change, index) => {
     const nextChange = sale.history[index + 1];
-    const isUnconfirmed = nextChange ? nextChange.reason === 'refundFailed' : isRefundInProgress;
+    const isUnconfirmed = nextChange ? nextChange.reason === 'refundFailed' : sale.isRefundInProgress;
     const event = buildEvent(getEventName(change, isUnconfirmed), change.at);
     // A change from one reversed status to the other moves no money.
     if (!isSaleReversed(change.status) || sale.history[index - 1]?.status !== 'approved') return event;

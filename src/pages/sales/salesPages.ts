@@ -1,6 +1,6 @@
 import type { Sale } from '@vintem/domain';
 
-export interface SalesPage<Row> {
+interface SalesPage<Row> {
   /** Newest first. */
   sales: Row[];
   hasMore: boolean;

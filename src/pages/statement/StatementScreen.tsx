@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, resolvePeriod } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
+import { useNewChargeAction } from '@/hooks/useNewChargeAction';
 import { useToday } from '@/hooks/useNow';
 
 import { StatementFilterBar, type FilterValues } from './components/StatementFilterBar';
@@ -20,9 +20,9 @@ const DEFAULT_VALUES: FilterValues = {
 
 export function StatementScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const newChargeAction = useNewChargeAction();
   const today = useToday();
-  const { company, units, selectedUnit, selectUnit } = useCompany();
+  const { units, selectedUnit, selectUnit } = useCompany();
   const [values, setValues] = useState(DEFAULT_VALUES);
 
   const { period, ...criteria } = values;
@@ -46,11 +46,7 @@ export function StatementScreen(): ReactElement {
         icon="wallet-outline"
         title={t('statement.empty.title')}
         message={t('statement.empty.message')}
-        action={
-          company.status === 'active'
-            ? { label: t('sales.newCharge'), onPress: () => navigation.navigate('NewCharge') }
-            : undefined
-        }
+        action={newChargeAction}
       />
     );
 

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { joinTextParts } from '@/lib/saleText';
 
-export interface EntryText {
+interface EntryText {
   /** "Venda", "Taxa devolvida" */
   getKindName(entry: StatementEntry): string;
   /** "1 de 3", for the settlement of an installment sale. */

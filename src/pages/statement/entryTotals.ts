@@ -14,6 +14,14 @@ type Criteria = Omit<EntryFilters, 'range'>;
 const ENTRY_GROUPS = ['sales', 'settlements', 'payouts'] as const;
 type EntryGroup = (typeof ENTRY_GROUPS)[number];
 
+/** An entry, or a summary's cell. */
+type Movement = Pick<StatementEntry, 'kind' | 'amountCents' | 'availableDeltaCents'>;
+
+interface Subtotal {
+  group: EntryGroup;
+  cents: number;
+}
+
 const GROUP_BY_TYPE: Record<EntryType, EntryGroup> = {
   sale: 'sales',
   fee: 'sales',
@@ -31,10 +39,7 @@ export function isFiltered({ type, method, deviceId, reconciled }: Criteria): bo
 }
 
 /** The amount that an entry's row shows. The rows of a list add up to its subtotals. */
-export function getListedCents(
-  entry: Pick<StatementEntry, 'amountCents' | 'availableDeltaCents'>,
-  type: Criteria['type'],
-): number {
+export function getListedCents(entry: Movement, type: Criteria['type']): number {
   return type === 'settledReversal' ? entry.availableDeltaCents : entry.amountCents;
 }
 
@@ -59,11 +64,15 @@ export function filterCells(cells: LedgerCell[], { type, method, deviceId, recon
 }
 
 /** One subtotal for each group that has entries. Adding a sale to its settlement would count the same money twice. */
-export function computeSubtotals(cells: LedgerCell[], criteria: Criteria): { group: EntryGroup; cents: number }[] {
-  const listedCells = filterCells(cells, criteria).filter((cell) => cell.count > 0);
+export function sumByGroup(movements: Movement[], type: Criteria['type']): Subtotal[] {
   return ENTRY_GROUPS.flatMap((group) => {
-    const groupCells = listedCells.filter((cell) => GROUP_BY_TYPE[ENTRY_TYPE_BY_KIND[cell.kind]] === group);
-    if (groupCells.length === 0) return [];
-    return { group, cents: sumBy(groupCells, (cell) => getListedCents(cell, criteria.type)) };
+    const groupMovements = movements.filter(({ kind }) => GROUP_BY_TYPE[ENTRY_TYPE_BY_KIND[kind]] === group);
+    if (groupMovements.length === 0) return [];
+    return { group, cents: sumBy(groupMovements, (movement) => getListedCents(movement, type)) };
   });
+}
+
+export function computeSubtotals(cells: LedgerCell[], criteria: Criteria): Subtotal[] {
+  const listedCells = filterCells(cells, criteria).filter((cell) => cell.count > 0);
+  return sumByGroup(listedCells, criteria.type);
 }

@@ -3,7 +3,7 @@ import type { Balance, StatementEntry } from '@vintem/domain';
 type Movement = Pick<StatementEntry, 'id' | 'unitId' | 'occurredAt' | 'saoPauloDate' | 'availableDeltaCents'>;
 type LastMove = Pick<Balance, 'unitId' | 'movedAt'>;
 
-export interface RunningBalances {
+interface RunningBalances {
   centsByEntryId: Map<string, number>;
   closingCentsByDate: Map<string, number>;
 }

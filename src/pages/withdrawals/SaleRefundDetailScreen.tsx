@@ -21,7 +21,7 @@ export function SaleRefundDetailScreen(): ReactElement {
       renderActions={({ saleId }) => (
         <Button
           variant="secondary"
-          label={t('withdrawals.refund.seeSale')}
+          label={t('sales.actions.seeSale')}
           onPress={() => navigation.popTo('SaleDetail', { saleId })}
         />
       )}

@@ -24,12 +24,17 @@ export function WithdrawalDetailScreen(): ReactElement {
         ],
         references: [],
       })}
-      renderActions={() => (
-        <Button
-          variant="secondary"
-          label={t('withdrawals.history.open')}
-          onPress={() => navigation.popTo('WithdrawalHistory')}
-        />
+      renderActions={({ status }) => (
+        <>
+          {status === 'failed' && (
+            <Button label={t('withdrawals.withdrawAgain')} onPress={() => navigation.replace('Withdraw')} />
+          )}
+          <Button
+            variant="secondary"
+            label={t('withdrawals.history.open')}
+            onPress={() => navigation.popTo('WithdrawalHistory')}
+          />
+        </>
       )}
     />
   );

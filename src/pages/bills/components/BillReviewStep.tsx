@@ -7,7 +7,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { AvailableBalanceText } from '@/components/payouts/AvailableBalanceText';
 import { ConfirmPayoutButton } from '@/components/payouts/ConfirmPayoutButton';
 import { PayoutSourceChip } from '@/components/payouts/PayoutSourceChip';
-import { Amount, Button, FormTextField, IconCircle, Screen, Text } from '@/components/ui';
+import { Amount, Banner, Button, FormTextField, IconCircle, Screen, Text } from '@/components/ui';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePayoutSource } from '@/hooks/usePayoutSource';
 import type { PayoutSender } from '@/hooks/useSendPayout';
@@ -38,15 +38,22 @@ export function BillReviewStep({
   const source = usePayoutSource(savedUnitId);
   const actions = useBillActions({ bill, unitId: source.unitId, savedAmountCents, sender, onOutdated: onRefresh });
   const { amountCents } = actions;
+  // Once the bill is sent, the balance may already exclude its amount.
+  const exceedsBalance =
+    !sender.isSending &&
+    sender.failure === null &&
+    amountCents !== null &&
+    amountCents > (source.spendableCents ?? Infinity);
 
   return (
     <Screen
       title={t('bills.review.title')}
       footer={
         <>
+          {exceedsBalance && <Banner tone="negative" message={t('errors.insufficientBalance')} />}
           <ConfirmPayoutButton
             sender={sender}
-            isDisabled={isRefreshing || actions.isSaving}
+            isDisabled={exceedsBalance || isRefreshing || actions.isSaving}
             onPress={actions.payBill}
           />
           {savedUnitId === undefined && (

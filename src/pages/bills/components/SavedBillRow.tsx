@@ -2,7 +2,7 @@ import type { SavedBill } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, IconCircle, ListRow, type StatusTone } from '@/components/ui';
+import { Amount, IconCircle, ListRow, useIsCompactWidth, type StatusTone } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useNow';
 
@@ -18,11 +18,12 @@ const TONE_BY_GROUP: Record<DueGroup, StatusTone> = {
 export function SavedBillRow({ bill, onPress }: { bill: SavedBill; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay } = useDateFormat();
+  const isCompactWidth = useIsCompactWidth();
   const group = getDueGroup(bill.dueDate, useToday());
 
   return (
     <ListRow
-      leading={<IconCircle icon="barcode-outline" tone={TONE_BY_GROUP[group]} />}
+      leading={!isCompactWidth && <IconCircle icon="barcode-outline" tone={TONE_BY_GROUP[group]} />}
       title={bill.payee}
       subtitle={
         bill.dueDate &&

@@ -7,10 +7,10 @@ import { Button, ConfirmSheet, CopyField, RowGroup, Sheet } from '@/components/u
 import { WriteButton } from '@/components/WriteButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOperation } from '@/hooks/useOperation';
-import { usePlatform } from '@/platform/PlatformContext';
 import { showToast } from '@/store/toast';
 
 import { SavedBillRow } from './SavedBillRow';
@@ -25,17 +25,12 @@ export function SavedBillSheet({ bill, onClose }: SavedBillSheetProps): ReactEle
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { company } = useCompany();
-  const { clipboard } = usePlatform();
+  const copyText = useCopyText();
   const [isDeleting, setIsDeleting] = useState(false);
 
   function openPayment(): void {
     onClose();
     navigation.push('PayBill', { line: bill.barcode, amountCents: bill.amountCents, unitId: bill.unitId });
-  }
-
-  async function copyLine(line: string): Promise<void> {
-    await clipboard.copyText(line);
-    showToast(t('common.copied'));
   }
 
   return (
@@ -68,7 +63,7 @@ export function SavedBillSheet({ bill, onClose }: SavedBillSheetProps): ReactEle
         label={t('bills.line.label')}
         value={formatSlipLine(getSlipLine(bill.barcode))}
         isMultiline
-        onCopy={(line) => void copyLine(line)}
+        onCopy={copyText}
       />
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { EmptyState, Screen } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { buildRepeatedChargeParams } from '@/lib/repeatedCharge';
 
 import type { ChargeSale } from '../chargeSale';
 import { ChargeHeading } from './ChargeHeading';
@@ -14,20 +15,16 @@ export function ExpiredCharge({ sale }: { sale: ChargeSale }): ReactElement {
   const navigation = useAppNavigation();
   const isCanceled = sale.statusReason === 'canceled';
 
-  function chargeAgain(): void {
-    navigation.replace('NewCharge', {
-      method: sale.method,
-      amountCents: sale.grossCents,
-      description: sale.description ?? undefined,
-      unitId: sale.unitId,
-      payerName: sale.charge.payerName ?? undefined,
-    });
-  }
-
   return (
     <Screen
       title={t(`charges.titles.${sale.method}`)}
-      footer={<ChargeAction icon="refresh" label={t('charges.expired.chargeAgain')} onPress={chargeAgain} />}
+      footer={
+        <ChargeAction
+          icon="refresh"
+          label={t('sales.actions.chargeAgain')}
+          onPress={() => navigation.replace('NewCharge', buildRepeatedChargeParams(sale))}
+        />
+      }
     >
       <OfflineBanner />
       <ChargeHeading sale={sale} />

@@ -35,14 +35,17 @@ export function PaidCharge({ sale }: { sale: ChargeSale }): ReactElement {
           message={formatDateTime(sale.occurredAt)}
         />
         <DetailCard>
-          {sale.description ? <DetailRow label={t('charges.paid.description')} value={sale.description} /> : null}
-          {payerName ? <DetailRow label={t('charges.slip.payer')} value={payerName} /> : null}
+          {sale.description ? <DetailRow label={t('sales.references.description')} value={sale.description} /> : null}
+          {payerName ? <DetailRow label={t('sales.references.payer')} value={payerName} /> : null}
           <DetailRow label={t('common.unit')} value={units.find((unit) => unit.id === sale.unitId)?.name} />
           {sale.endToEndId ? (
-            <DetailRow variant="stacked" label={t('receipts.sale.endToEndId')} value={sale.endToEndId} />
+            <DetailRow variant="stacked" label={t('sales.references.endToEndId')} value={sale.endToEndId} />
           ) : null}
         </DetailCard>
-        <TextLink label={t('charges.viewSale')} onPress={() => navigation.popTo('SaleDetail', { saleId: sale.id })} />
+        <TextLink
+          label={t('sales.actions.seeSale')}
+          onPress={() => navigation.popTo('SaleDetail', { saleId: sale.id })}
+        />
       </View>
     </Screen>
   );

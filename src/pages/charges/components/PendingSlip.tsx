@@ -51,7 +51,7 @@ export function PendingSlip({ sale, line }: PendingSlipProps): ReactElement {
       <CopyField label={t('charges.slip.line')} value={formatSlipLine(line)} isMultiline onCopy={copyCode} />
       <DetailCard>
         <DetailRow label={t('charges.slipForm.dueDate')} value={dueDate && formatLongDate(dueDate)} />
-        <DetailRow label={t('charges.slip.payer')} value={payerName} />
+        <DetailRow label={t('sales.references.payer')} value={payerName} />
         <DetailRow label={t('charges.slipForm.taxId')} value={payerTaxIdDisplay} />
       </DetailCard>
       <Text variant="caption" tone="secondary" className="text-center">

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
+import { useCopyText } from '@/hooks/useCopyText';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePlatform } from '@/platform/PlatformContext';
 import { showToast } from '@/store/toast';
@@ -12,17 +12,13 @@ interface CodeSharing {
 }
 
 export function useCodeSharing(code: string): CodeSharing {
-  const { t } = useTranslation();
+  const copyText = useCopyText();
   const getErrorMessage = useErrorMessage();
-  const { clipboard, sharing } = usePlatform();
-  const onError = (error: unknown): void => showToast(getErrorMessage(error), 'error');
-
-  const copy = useMutation({
-    mutationFn: () => clipboard.copyText(code),
-    onSuccess: () => showToast(t('common.copied')),
-    onError,
+  const { sharing } = usePlatform();
+  const share = useMutation({
+    mutationFn: () => sharing.shareText(code),
+    onError: (error) => showToast(getErrorMessage(error), 'error'),
   });
-  const share = useMutation({ mutationFn: () => sharing.shareText(code), onError });
 
-  return { copyCode: () => copy.mutate(), shareCode: () => share.mutate() };
+  return { copyCode: () => copyText(code), shareCode: () => share.mutate() };
 }

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { DomainError, OperationResponse } from '@vintem/domain';
-import { useEffect, useState } from 'react';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOperationQuery } from '@/hooks/useOperation';
 
 import type { ChargeMethod } from '../chargeForms';
@@ -13,12 +13,7 @@ export function useFeeQuote(
   method: ChargeMethod,
   grossCents: number,
 ): UseQueryResult<OperationResponse<'computeFees'>, DomainError> {
-  const [debouncedCents, setDebouncedCents] = useState<number | null>(null);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedCents(grossCents), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [grossCents]);
+  const debouncedCents = useDebouncedValue(grossCents, DEBOUNCE_MS);
 
   return useOperationQuery(
     'computeFees',

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, useFormatAmount } from '@/components/ui';
+import { NegativeBalanceBanner } from '@/components/NegativeBalanceBanner';
+import { useFormatAmount } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -22,6 +23,7 @@ export function BalanceSection(): ReactElement {
   const { company, memberScope, selectedUnit } = useCompany();
   const balancesQuery = useLiveQuery(getBalancesQuery(memberScope));
   const overview = balancesQuery.data && buildBalanceOverview(balancesQuery.data, selectedUnit?.id ?? null);
+  const openExplanation = (): void => navigation.navigate('BalanceExplanation');
 
   function getCaption({ availableCents, spendableCents }: BalanceOverview): string {
     if (availableCents < 0) return t('home.balance.negative');
@@ -43,11 +45,11 @@ export function BalanceSection(): ReactElement {
             }
           }
           hasError={balancesQuery.error !== null}
-          onPress={() => navigation.navigate('BalanceExplanation')}
+          onPress={openExplanation}
         />
         <NextSettlementTile />
       </View>
-      {overview && overview.deficitCents > 0 ? <NegativeBalanceBanner overview={overview} /> : null}
+      <NegativeBalanceBanner balances={balancesQuery.data ?? []} onPress={openExplanation} />
     </>
   );
 }
@@ -75,27 +77,6 @@ function NextSettlementTile(): ReactElement {
       }
       hasError={error !== null}
       onPress={() => navigation.navigate('Receivables', dueDate === null ? undefined : { date: dueDate })}
-    />
-  );
-}
-
-function NegativeBalanceBanner({ overview }: { overview: BalanceOverview }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const formatAmount = useFormatAmount();
-  const { units } = useCompany();
-  const unitNames = units.filter((unit) => overview.negativeUnitIds.includes(unit.id)).map((unit) => unit.name);
-
-  return (
-    <Banner
-      tone="negative"
-      title={
-        units.length > 1
-          ? t('home.balance.negativeUnitsTitle', { units: unitNames.join(', ') })
-          : t('home.balance.negativeTitle')
-      }
-      message={t('home.balance.negativeMessage', { amount: formatAmount(overview.deficitCents) })}
-      onPress={() => navigation.navigate('BalanceExplanation')}
     />
   );
 }

@@ -36,7 +36,7 @@ export function DaySalesCard({ daySales, deviceId, latestSales, isLive }: DaySal
       ]
     : [
         countStat,
-        { label: t('home.today.averageTicket'), cents: computeAverageTicketCents(grossCents, saleCount) },
+        { label: t('reports.averageTicket'), cents: computeAverageTicketCents(grossCents, saleCount) },
         { label: t('home.today.lastSale'), value: lastSale ? formatTime(lastSale.occurredAt) : '–' },
       ];
 

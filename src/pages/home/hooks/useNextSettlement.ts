@@ -6,7 +6,7 @@ import { combineQueries, type LiveResult } from '@/lib/queryResult';
 import { getNextReceivableQuery } from '@/services/home';
 import { getReceivableSummariesQuery } from '@/services/summaries';
 
-export interface NextSettlement {
+interface NextSettlement {
   /** Null when no receivable is scheduled. */
   dueDate: string | null;
   netCents: number;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MethodIcon } from '@/components/MethodIcon';
-import { Amount, Badge, ListRow, Text, useFormatAmount } from '@/components/ui';
+import { Amount, Badge, ListRow, Text, useFormatAmount, useIsCompactWidth } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 export function renderReceivableRow(receivable: Receivable): ReactElement {
@@ -14,6 +14,7 @@ export function renderReceivableRow(receivable: Receivable): ReactElement {
 function ReceivableRow({ receivable }: { receivable: Receivable }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCompactWidth = useIsCompactWidth();
   const formatAmount = useFormatAmount();
   const { status, installmentNo, installments } = receivable;
   const isWithheld = status === 'withheld';
@@ -23,7 +24,7 @@ function ReceivableRow({ receivable }: { receivable: Receivable }): ReactElement
 
   return (
     <ListRow
-      leading={<MethodIcon method={receivable.method} tone={isWithheld ? 'negative' : 'primary'} />}
+      leading={!isCompactWidth && <MethodIcon method={receivable.method} tone={isWithheld ? 'negative' : 'primary'} />}
       title={
         installments === 1
           ? method

@@ -12,7 +12,7 @@ import { getDayReceivablesQuery } from '@/services/receivables';
 import { usePreferencesStore } from '@/store/preferences';
 
 import { useReceivableCells } from '../hooks/useReceivableCells';
-import { findNextDueDate, getDefaultDate, sumDayPayments } from '../receivableTotals';
+import { getDefaultDate, sumDayPayments } from '../receivableTotals';
 import { DaySummary, EmptyDayNote } from './DaySummary';
 import { renderReceivableRow } from './ReceivableRow';
 import { ReceivablesEmptyState } from './ReceivablesEmptyState';
@@ -22,6 +22,8 @@ const HIDDEN_CAPTION = '•••';
 interface ReceivablesCalendarProps {
   header: ReactNode;
   initialDate: string | undefined;
+  month: string;
+  onMonthChange: (month: string) => void;
   /** The months that can hold scheduled receivables, and their cells. */
   openMonths: DateRange;
   openCells: ReceivableCell[];
@@ -30,6 +32,8 @@ interface ReceivablesCalendarProps {
 export function ReceivablesCalendar({
   header,
   initialDate,
+  month,
+  onMonthChange,
   openMonths,
   openCells,
 }: ReceivablesCalendarProps): ReactElement {
@@ -37,7 +41,7 @@ export function ReceivablesCalendar({
   const today = useToday();
   const { scope } = useCompany();
   const areAmountsHidden = usePreferencesStore((state) => state.areAmountsHidden);
-  const [month, setMonth] = useState(getMonth(initialDate ?? findNextDueDate(openCells) ?? today));
+
   const [chosenDate, setChosenDate] = useState(initialDate);
 
   const isOpenMonth = month >= openMonths.from && month <= openMonths.to;
@@ -64,7 +68,7 @@ export function ReceivablesCalendar({
           {header}
           <MonthCalendar
             month={month}
-            onMonthChange={setMonth}
+            onMonthChange={onMonthChange}
             selection={date}
             onSelectDate={setChosenDate}
             maxDate={getMonthRange(openMonths.to).to}

@@ -1,5 +1,5 @@
 import { getMonth, receivableStatuses, type DateRange, type Receivable, type ReceivableStatus } from '@vintem/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/QueryBoundary';
@@ -14,12 +14,18 @@ import { sumReceivableCells } from '../receivableTotals';
 import { renderReceivableRow } from './ReceivableRow';
 import { ReceivablesEmptyState } from './ReceivablesEmptyState';
 
-export function ReceivablesList({ header }: { header: ReactNode }): ReactElement {
+interface ReceivablesListProps {
+  header: ReactNode;
+  status: ReceivableStatus;
+  onStatusChange: (status: ReceivableStatus) => void;
+}
+
+export function ReceivablesList({ header, status, onStatusChange }: ReceivablesListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayHeader } = useDateFormat();
   const formatAmount = useFormatAmount();
   const { scope } = useCompany();
-  const [status, setStatus] = useState<ReceivableStatus>('scheduled');
+
   const receivablesQuery = useLiveList(getReceivablesByStatusQuery(scope, status));
   const receivables = receivablesQuery.data ?? [];
   // A day's total comes from the summaries, because the loaded pages may hold only part of its rows.
@@ -44,7 +50,7 @@ export function ReceivablesList({ header }: { header: ReactNode }): ReactElement
           <SegmentedControl
             options={receivableStatuses.map((value) => ({ value, label: t(`receivables.filters.${value}`) }))}
             value={status}
-            onChange={setStatus}
+            onChange={onStatusChange}
           />
         </>
       }
@@ -58,7 +64,7 @@ export function ReceivablesList({ header }: { header: ReactNode }): ReactElement
                 icon={status === 'settled' ? 'wallet-outline' : 'shield-checkmark-outline'}
                 title={t(`receivables.empty.${status}.title`)}
                 message={t(`receivables.empty.${status}.message`)}
-                action={{ label: t('common.actions.clearFilters'), onPress: () => setStatus('scheduled') }}
+                action={{ label: t('common.actions.clearFilters'), onPress: () => onStatusChange('scheduled') }}
               />
             )
           }

@@ -47,7 +47,7 @@ export function BalanceLines({ explanation, range }: BalanceLinesProps): ReactEl
         <ListRow
           key={type}
           leading={<IconCircle size="small" {...LINE_ICONS[type]} />}
-          title={t(`reports.balance.lines.${type}`)}
+          title={t(`statement.types.${type}`)}
           trailing={
             <View className={hasEntries ? 'max-w-full' : CHEVRON_SPACING}>
               <LineAmount deltaCents={deltaCents} />

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, type IconName } from '@/components/ui';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useCompany } from '@/hooks/useCompany';
+import { useNewChargeAction } from '@/hooks/useNewChargeAction';
 
 interface NoResultsStateProps {
   icon: IconName;
@@ -15,8 +14,7 @@ interface NoResultsStateProps {
 
 export function NoResultsState({ onClearFilters, ...content }: NoResultsStateProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { company } = useCompany();
+  const newChargeAction = useNewChargeAction();
 
   if (onClearFilters) {
     return (
@@ -27,6 +25,5 @@ export function NoResultsState({ onClearFilters, ...content }: NoResultsStatePro
       />
     );
   }
-  const chargeAction = { label: t('sales.newCharge'), onPress: () => navigation.navigate('NewCharge') };
-  return <EmptyState {...content} action={company.status === 'active' ? chargeAction : undefined} />;
+  return <EmptyState {...content} action={newChargeAction} />;
 }

@@ -14,12 +14,12 @@ import { SaleNotice } from './SaleNotice';
 import { SaleReferences } from './SaleReferences';
 
 export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
-  const { query, receivables, isRefundInProgress } = useSaleFinances(sale);
+  const { query, receivables } = useSaleFinances(sale);
 
   return (
     <>
-      <SaleHero sale={sale} isRefundInProgress={isRefundInProgress} />
-      <SaleNotice sale={sale} isRefundInProgress={isRefundInProgress} />
+      <SaleHero sale={sale} />
+      <SaleNotice sale={sale} />
       {query && (
         <QueryBoundary query={query} skeleton={<FinancesSkeleton installmentCount={sale.installments} />}>
           {({ fee }) =>
@@ -33,7 +33,7 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
         </QueryBoundary>
       )}
       <SaleReferences sale={sale} />
-      <SaleHistory sale={sale} receivables={receivables} isRefundInProgress={isRefundInProgress} />
+      <SaleHistory sale={sale} receivables={receivables} />
       <CompanyStatusBanner />
     </>
   );

@@ -8,32 +8,22 @@ import { Button } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCompany } from '@/hooks/useCompany';
 import { useSaleStatus } from '@/hooks/useSaleStatus';
-
-import { useSaleFinances } from '../hooks/useSaleFinances';
+import { buildRepeatedChargeParams } from '@/lib/repeatedCharge';
 
 export function SaleFooter({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { company } = useCompany();
   const status = useSaleStatus(sale);
-  const { isRefundInProgress } = useSaleFinances(sale);
 
   const isActive = company.status === 'active';
-
-  function chargeAgain(): void {
-    navigation.navigate('NewCharge', {
-      method: sale.method === 'slip' ? 'slip' : 'pix',
-      amountCents: sale.grossCents,
-      description: sale.description ?? undefined,
-    });
-  }
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
       {isActive && (
         <Button
           variant="secondary"
-          label={t('sales.newCharge')}
+          label={t('charges.new.title')}
           onPress={() => navigation.navigate('NewCharge')}
           className="max-w-full grow"
         />
@@ -48,11 +38,11 @@ export function SaleFooter({ sale }: { sale: Sale }): ReactElement {
       {isActive && (status === 'expired' || status === 'refused') && (
         <Button
           label={t(status === 'expired' ? 'sales.actions.chargeAgain' : 'sales.actions.chargeByPix')}
-          onPress={chargeAgain}
+          onPress={() => navigation.navigate('NewCharge', buildRepeatedChargeParams(sale))}
           className="max-w-full grow"
         />
       )}
-      {!isRefundInProgress && <SaleReceiptButton sale={sale} className="max-w-full grow" />}
+      <SaleReceiptButton sale={sale} className="max-w-full grow" />
     </View>
   );
 }

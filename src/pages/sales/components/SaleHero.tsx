@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SaleStatusBadge } from '@/components/SaleStatusBadge';
-import { Amount, Badge, Text } from '@/components/ui';
+import { Amount, Text } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { joinTextParts } from '@/lib/saleText';
 
-export function SaleHero({ sale, isRefundInProgress }: { sale: Sale; isRefundInProgress: boolean }): ReactElement {
+export function SaleHero({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useDateFormat();
   const { installments } = sale;
@@ -23,11 +23,7 @@ export function SaleHero({ sale, isRefundInProgress }: { sale: Sale; isRefundInP
           formatRelativeDateTime(sale.occurredAt),
         ])}
       </Text>
-      {isRefundInProgress ? (
-        <Badge label={t('sales.notices.refundInProgressTitle')} tone="warning" icon="time-outline" />
-      ) : (
-        <SaleStatusBadge sale={sale} hasIcon />
-      )}
+      <SaleStatusBadge sale={sale} hasIcon />
     </View>
   );
 }

@@ -26,10 +26,9 @@ const STEP_STATUS_BY_EVENT: Record<SaleEventName, TimelineStep['status']> = {
 interface SaleHistoryProps {
   sale: Sale;
   receivables: Receivable[];
-  isRefundInProgress: boolean;
 }
 
-export function SaleHistory({ sale, receivables, isRefundInProgress }: SaleHistoryProps): ReactElement {
+export function SaleHistory({ sale, receivables }: SaleHistoryProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDateTime, formatRelativeDay } = useDateFormat();
   const formatAmount = useFormatAmount();
@@ -68,7 +67,7 @@ export function SaleHistory({ sale, receivables, isRefundInProgress }: SaleHisto
     return { title, subtitle: t('sales.timeline.scheduled', { date: formatRelativeDay(dueDate) }), status: 'upcoming' };
   }
 
-  const steps = buildSaleTimeline({ sale, status, installments: receivables, isRefundInProgress }).map((event) =>
+  const steps = buildSaleTimeline({ sale, status, installments: receivables }).map((event) =>
     event.kind === 'event' ? buildEventStep(event) : buildInstallmentStep(event),
   );
 

@@ -31,6 +31,8 @@ export function SaleList({ query, filtersState }: SaleListProps): ReactElement {
   const getDayTotals = useDayTotals(query, filters);
 
   function formatDayTotals(date: string): string | null {
+    // A reversed sale was once approved, but a list of those must not be headed "approved".
+    if (filters.status !== null && filters.status !== 'approved') return null;
     const totals = getDayTotals(date);
     if (totals === null || totals.saleCount === 0) return null;
     return t('sales.list.dayTotal', { count: totals.saleCount, amount: formatAmount(totals.grossCents) });

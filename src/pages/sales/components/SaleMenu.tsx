@@ -6,22 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { RefundSaleSheet } from '@/components/RefundSaleSheet';
 import { IconButton, IconCircle, ListRow, RowGroup, Sheet } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useNow } from '@/hooks/useNow';
-import { usePlatform } from '@/platform/PlatformContext';
-import { showToast } from '@/store/toast';
 
 export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = usePlatform();
+  const copyText = useCopyText();
   const { company, can } = useCompany();
   const refundError = getRefundError(sale, useNow(millisecondsInMinute));
   const [openSheet, setOpenSheet] = useState<'menu' | 'refund' | null>(null);
   const hasRefund = can('sendPayout') && company.status === 'active' && refundError !== 'saleNotRefundable';
 
-  async function copySaleId(): Promise<void> {
+  function copySaleId(): void {
     setOpenSheet(null);
-    await clipboard.copyText(sale.id);
-    showToast(t('common.copied'));
+    copyText(sale.id);
   }
 
   return (
@@ -48,7 +46,7 @@ export function SaleMenu({ sale }: { sale: Sale }): ReactElement {
             leading={<IconCircle icon="copy-outline" />}
             title={t('sales.actions.copyId')}
             subtitle={sale.id}
-            onPress={() => void copySaleId()}
+            onPress={copySaleId}
           />
         </RowGroup>
       </Sheet>

@@ -4,13 +4,12 @@ import { useState } from 'react';
 
 import { resolvePeriod, type Period } from '@/components/ui';
 import { useCompany } from '@/hooks/useCompany';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useToday } from '@/hooks/useNow';
 import { useOperatorDevice } from '@/hooks/useOperatorDevice';
 import type { SalesTabParams } from '@/navigation/params/sales';
 import type { AppRoute } from '@/navigation/types';
 import type { SaleFilters } from '@/services/sales';
-
-import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DELAY_MS = 300;
 
@@ -72,7 +71,7 @@ export function useSaleFilters(): SaleFiltersState {
     hasFilters: [hasUnitFilter, searchText, filters.range, filters.method, filters.status, filters.deviceId].some(
       Boolean,
     ),
-    hasPresetDevice: member.role === 'operator' || params?.deviceId !== undefined,
+    hasPresetDevice: member.role === 'operator' || Boolean(params?.deviceId),
     isSearchInvalid: searchText !== '' && filters.searchTerms.length === 0,
     updateSelection,
     clearFilters() {

@@ -3,14 +3,13 @@ import type { Receivable, Sale, SaleFee } from '@vintem/domain';
 import { useCompany } from '@/hooks/useCompany';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { combineQueries, type LiveResult } from '@/lib/queryResult';
-import { getOpenSaleRefundsQuery, getSaleFeeDocument, getSaleReceivablesQuery } from '@/services/sales';
+import { getSaleFeeDocument, getSaleReceivablesQuery } from '@/services/sales';
 
 interface SaleFinances {
   /** Null, with nothing read, for a role that may not see fees and for a sale that was never approved. */
   query: LiveResult<{ fee: SaleFee | null; receivables: Receivable[] }> | null;
   /** In installment order. */
   receivables: Receivable[];
-  isRefundInProgress: boolean;
 }
 
 export function useSaleFinances(sale: Sale): SaleFinances {
@@ -20,13 +19,11 @@ export function useSaleFinances(sale: Sale): SaleFinances {
     fee: useLiveQuery(isReadable ? getSaleFeeDocument(sale) : null),
     receivables: useLiveQuery(isReadable ? getSaleReceivablesQuery(sale) : null),
   });
-  const refundsQuery = useLiveQuery(isReadable && sale.status === 'refunded' ? getOpenSaleRefundsQuery(sale) : null);
 
   return {
     query: isReadable ? query : null,
     receivables: [...(query.data?.receivables ?? [])].sort(
       (first, second) => first.installmentNo - second.installmentNo,
     ),
-    isRefundInProgress: Boolean(refundsQuery.data?.length),
   };
 }

@@ -12,29 +12,28 @@ interface EntryNotesProps {
   installment: string | null;
   /** The amount that the row shows. */
   listedCents: number;
+  canOpenSource: boolean;
 }
 
 /** The lines below a row's title. */
-export function EntryNotes({ entry, installment, listedCents }: EntryNotesProps): ReactElement {
+export function EntryNotes({ entry, installment, listedCents, canOpenSource }: EntryNotesProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useDateFormat();
   const formatAmount = useFormatAmount();
   const { devices, units } = useCompany();
   const { kind, details, availableDeltaCents, reconciledBy } = entry;
 
-  const formatUnbrokenAmount = (cents: number): string => formatAmount(cents).replace(/ /g, '\u00a0');
   const origin =
     devices.find((device) => device.id === entry.deviceId)?.label ??
     units.find((unit) => unit.id === entry.unitId)?.name;
 
   function getDetail(): string | null {
-    if (kind === 'sale') return t('statement.row.net', { amount: formatUnbrokenAmount(details.netCents ?? 0) });
+    if (!canOpenSource) return t('statement.row.ownersOnly');
+    if (kind === 'sale') return t('statement.row.net', { amount: formatAmount(details.netCents ?? 0) });
     if (installment !== null) return t('statement.row.installment', { installment });
 
     const isPartlySettled = availableDeltaCents !== 0 && availableDeltaCents !== listedCents;
-    return isPartlySettled
-      ? t('statement.row.availablePart', { amount: formatUnbrokenAmount(availableDeltaCents) })
-      : null;
+    return isPartlySettled ? t('statement.row.availablePart', { amount: formatAmount(availableDeltaCents) }) : null;
   }
 
   const detail = getDetail();

@@ -51,7 +51,8 @@ export function EntryRow({
   function getCaption(): string | null {
     // A list of sales alone has no fee rows.
     if (listType === 'sale') return t('statement.row.fee', { amount: formatAmount(details.feeCents ?? 0) });
-    return availableDeltaCents === 0 ? t('statement.row.receivable') : null;
+    if (availableDeltaCents !== 0) return null;
+    return t(kind === 'refund' || kind === 'refundFee' ? 'statement.row.unsettled' : 'statement.row.receivable');
   }
 
   const caption = getCaption();
@@ -59,7 +60,14 @@ export function EntryRow({
     <ListRow
       leading={!isCompactWidth && <EntryIcon kind={kind} method={entry.method} />}
       title={title}
-      subtitle={<EntryNotes entry={entry} installment={getInstallment(entry)} listedCents={cents} />}
+      subtitle={
+        <EntryNotes
+          entry={entry}
+          installment={getInstallment(entry)}
+          listedCents={cents}
+          canOpenSource={openSource !== undefined}
+        />
+      }
       trailing={
         <>
           <Amount

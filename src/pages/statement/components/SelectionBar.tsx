@@ -1,16 +1,16 @@
-import { sumBy, type StatementEntry } from '@vintem/domain';
+import type { StatementEntry } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Amount, Button, Card, Text } from '@/components/ui';
+import { Amount, Button, Card, StatRow, Text } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatCount } from '@/lib/formatCount';
 import type { EntryFilters } from '@/services/statement';
 import { showToast } from '@/store/toast';
 
-import { getListedCents } from '../entryTotals';
+import { sumByGroup } from '../entryTotals';
 import type { Reconciliation } from '../hooks/useReconciliation';
 
 interface SelectionBarProps {
@@ -33,6 +33,7 @@ export function SelectionBar({
   const isOffline = useIsOffline();
   const { reconcile, pendingChange } = reconciliation;
   const countParams = { count: entries.length, formattedCount: formatCount(entries.length) };
+  const subtotals = sumByGroup(entries, listType);
   const isDisabled = entries.length === 0 || isIncomplete;
 
   function saveSelection(reconciled: boolean): void {
@@ -53,8 +54,11 @@ export function SelectionBar({
         <Text tone="secondary" className="shrink">
           {entries.length === 0 ? t('statement.selection.hint') : t('statement.selection.count', countParams)}
         </Text>
-        <Amount size="heading" cents={sumBy(entries, (entry) => getListedCents(entry, listType))} />
+        {subtotals.length <= 1 && <Amount size="heading" cents={subtotals[0]?.cents ?? 0} />}
       </View>
+      {subtotals.length > 1 && (
+        <StatRow stats={subtotals.map(({ group, cents }) => ({ label: t(`statement.groups.${group}`), cents }))} />
+      )}
       <View className="flex-row gap-2.5">
         {!isOffline && entries.some((entry) => entry.reconciled) && (
           <Button
