@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../app/interactions';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
 import { createTestCompany } from '../support/TestCompany';
@@ -10,7 +11,7 @@ test('11. Empty reports', async () => {
   const company = await createTestCompany(getServer());
   await renderApp({ user: company.owner });
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Reports' }));
+  await pressButton('Reports');
 
   expect(await screen.findByText('No sales in this period')).toBeOnTheScreen();
 }, 90_000);

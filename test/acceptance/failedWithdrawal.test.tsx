@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { CONFIRM, createFundedCompany, PAYOUT_TEST_TIMEOUT_MS, pressButton, pressButtons } from '../app/payoutActions';
+import { pressButton, pressButtons } from '../app/interactions';
+import { CONFIRM, createFundedCompany, PAYOUT_TEST_TIMEOUT_MS } from '../app/payoutActions';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFundedCompany, PAYOUT_TEST_TIMEOUT_MS, pressButtons } from '../app/payoutActions';
+import { pressButtons } from '../app/interactions';
+import { createFundedCompany, PAYOUT_TEST_TIMEOUT_MS } from '../app/payoutActions';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { addCalendarDays, formatBrazilianDate, getSaoPauloDate } from '@vintem/domain';
 
+import { chooseFilter, pressButton } from '../app/interactions';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
-import { chooseFilter, exportFile, parseCsv, pressButton } from '../app/statementActions';
+import { exportFile, parseCsv } from '../app/exportActions';
 import { createTestCompany } from '../support/TestCompany';
 
 const { getServer } = setUpAppTests();

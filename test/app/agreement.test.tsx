@@ -3,11 +3,11 @@ import { addCalendarDays, formatCents, getSaoPauloDate } from '@vintem/domain';
 
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
 import { expectFigures } from './expectFigures';
-import { pressButton } from './payoutActions';
+import { chooseFilter, pressButton } from './interactions';
 import { createRandomHistory, type History } from './randomHistory';
 import { renderApp, type RunningApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
-import { chooseFilter, exportFile, parseCsv } from './statementActions';
+import { exportFile, parseCsv } from './exportActions';
 
 const TIMEOUT_MS = 240_000;
 const EARLIEST_DATE = '2000-01-01';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PIX_CHARGE_LIFETIME_MS } from '@vintem/domain';
 
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
+import { fillField, pressButtons, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -10,10 +11,6 @@ const { getServer } = setUpAppTests();
 const NEW_CHARGE_URL = 'vintem://charges/new';
 
 afterEach(() => jest.restoreAllMocks());
-
-async function pressButtons(...names: string[]) {
-  for (const name of names) await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function createPixCharge(company: TestCompany) {
   const request = { method: 'pix', idempotencyKey: randomUUID(), unitId: company.unitId, amountCents: 5000 } as const;
@@ -70,9 +67,9 @@ test('creates one charge when the reply is lost and the seller retries', async (
 test('keeps the payer when going back a step, and asks before discarding it', async () => {
   const company = await createTestCompany(getServer());
   await renderApp({ user: company.owner, url: NEW_CHARGE_URL });
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Slip' }));
+  await pressControl('tab', 'Slip');
   await pressButtons('5', '0', '00', 'Continue');
-  await fireEvent.changeText(await screen.findByLabelText('Name or legal name'), 'Marta Reis');
+  await fillField('Name or legal name', 'Marta Reis');
 
   await pressButtons('Back');
   await screen.findByText('How much do you want to charge?');
@@ -110,7 +107,7 @@ test('copies the PIX code', async () => {
 test('leaves for Home once the seller discards a typed description', async () => {
   const company = await createTestCompany(getServer());
   await renderApp({ user: company.owner, url: NEW_CHARGE_URL });
-  await fireEvent.changeText(await screen.findByLabelText('Description (optional)'), 'Bolo');
+  await fillField('Description (optional)', 'Bolo');
 
   await pressButtons('Back', 'Discard');
 

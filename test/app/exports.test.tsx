@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { ReceivablesExportButton } from '@/components/ReceivablesExportButton';
 import { SalesExportButton } from '@/components/SalesExportButton';
 
 import { createTestCompany } from '../support/TestCompany';
-import { renderApp } from './renderApp';
+import { pressButton, pressControl } from './interactions';
+import { renderApp, type RunningApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
-import { exportFile, parseCsv, pressButton } from './statementActions';
+import { exportFile, parseCsv } from './exportActions';
 
 const { getServer } = setUpAppTests();
 
@@ -41,21 +41,48 @@ test('exports a sale once when it matches both search terms', async () => {
   expect(parseCsv((await exportFile(app, /Spreadsheet/)).text)).toMatchObject([{ 'Sale ID': saleId }]);
 });
 
-test('says when there is nothing to export, then exports the scheduled receivables', async () => {
-  const company = await createTestCompany(getServer());
-  await company.sendSale({ method: 'credit', installments: 3, grossCents: 30_000 });
-  const app = await renderApp({ user: company.owner, content: <ReceivablesExportButton /> });
+describe('receivables', () => {
+  /** The installments fall due on 6 January, 5 February and 9 March 2026. */
+  async function openReceivables() {
+    const company = await createTestCompany(getServer());
+    await company.sendSale({
+      method: 'credit',
+      installments: 3,
+      grossCents: 30_000,
+      occurredAt: '2026-01-05T15:00:00.000Z',
+    });
+    await company.settle();
+    return renderApp({ user: company.owner, url: 'vintem://receivables?date=2026-02-05' });
+  }
 
-  await pressButton('Export receivables');
-  await pressButton(/Withheld/);
-  await screen.findByText('There is nothing to export with this choice.');
-  const rows = parseCsv((await exportFile(app, /Scheduled/)).text);
+  async function exportSettledInstallments(app: RunningApp) {
+    await pressButton('Export receivables');
+    const { text } = await exportFile(app, /^Settled.*reached your balance/);
+    return parseCsv(text).map((row) => `${row.Installment}: ${row.Net}`);
+  }
 
-  expect(rows.map((row) => `${row.Installment}: ${row.Net}`)).toEqual([
-    '1 of 3: 96,01',
-    '2 of 3: 96,01',
-    '3 of 3: 96,01',
-  ]);
+  test('exports the month that the calendar shows', async () => {
+    const app = await openReceivables();
+
+    expect(await exportSettledInstallments(app)).toEqual(['2 of 3: 96,01']);
+  });
+
+  test('exports every date of the status that the list shows', async () => {
+    const app = await openReceivables();
+    await pressButton('View as a list');
+    await pressControl('tab', 'Settled');
+
+    expect(await exportSettledInstallments(app)).toEqual(['3 of 3: 96,01', '2 of 3: 96,01', '1 of 3: 96,01']);
+  });
+
+  test('says when there is nothing to export', async () => {
+    await openReceivables();
+
+    await pressButton('Export receivables');
+    await pressButton(/^Withheld/);
+
+    expect(await screen.findByText('There is nothing to export with this choice.')).toBeOnTheScreen();
+  });
 });
 
 test('writes only the moves of the available balance to OFX, and deletes the previous export', async () => {

@@ -6,6 +6,7 @@ import { getSaoPauloDate, getSaoPauloDayStart } from '@vintem/domain';
 import { STORED_COPIES_KEY } from '@/services/live/storedCopies';
 
 import { createTestCompany } from '../support/TestCompany';
+import { pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -95,7 +96,7 @@ test('shows the stored day under its own date when the app starts offline the ne
   expect(screen.getByText('R$ 70,00')).toBeOnTheScreen();
 });
 
-test('follows the selected unit, and hides every amount', async () => {
+test('follows the selected unit', async () => {
   const company = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins'] });
   await company.sendSale({ grossCents: 1_000 });
   await company.sendSale({ grossCents: 2_000, unitId: company.unitIds[1] });
@@ -104,9 +105,18 @@ test('follows the selected unit, and hides every amount', async () => {
   await screen.findByText('R$ 70,00');
 
   await fireEvent.press(screen.getByText('All units'));
-  await fireEvent.press(screen.getByRole('radio', { name: 'Jardins' }));
+  await pressControl('radio', 'Jardins');
   expect(await screen.findByText('R$ 60,00')).toBeOnTheScreen();
-  await fireEvent.press(screen.getByLabelText('Hide amounts'));
+});
+
+test('hides every amount', async () => {
+  const company = await createTestCompany(getServer());
+  await company.sendSale({ grossCents: 3_000 });
+  await company.sendSale({ grossCents: 4_000 });
+  await renderApp({ user: company.owner });
+  await screen.findByText('R$ 70,00');
+
+  await pressButton('Hide amounts');
 
   expect(screen.queryAllByText(/\d,\d\d/)).toEqual([]);
   expect(screen.queryAllByLabelText(/\d,\d\d/)).toEqual([]);
@@ -122,7 +132,7 @@ test("remembers an operator's device after a restart, also in the sales list", a
   await screen.findByText('R$ 70,00');
 
   await fireEvent.press(screen.getByLabelText('Device'));
-  await fireEvent.press(screen.getByRole('radio', { name: /^Balcão/ }));
+  await pressControl('radio', /^Balcão/);
   expect(await screen.findByText('R$ 30,00')).toBeOnTheScreen();
   await app.restart({ url: 'vintem://sales' });
 

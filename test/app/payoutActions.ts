@@ -1,4 +1,3 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { OperationName } from '@vintem/domain';
 
 import type { LocalServer } from '../support/LocalServer';
@@ -6,15 +5,6 @@ import { createTestCompany, type TestCompany } from '../support/TestCompany';
 
 export const PAYOUT_TEST_TIMEOUT_MS = 120_000;
 export const CONFIRM = 'Confirm with biometrics';
-
-export async function pressButton(name: string | RegExp) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  await fireEvent.press(screen.getByRole('button', { name }));
-}
-
-export async function pressButtons(...names: string[]) {
-  for (const name of names) await pressButton(name);
-}
 
 /** Has R$ 100,00 available. */
 export async function createFundedCompany(server: LocalServer) {

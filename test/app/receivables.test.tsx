@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { usePreferencesStore } from '@/store/preferences';
 
 import { createTestCompany } from '../support/TestCompany';
+import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -19,7 +20,7 @@ test("shows a manager the total, the day and the list of their unit's receivable
   expect(screen.getByLabelText('R$ 288,03')).toBeOnTheScreen();
   expect(screen.getByLabelText('R$ 3,99')).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'View as a list' }));
+  await pressButton('View as a list');
 
   await screen.findByRole('button', { name: /Credit · 3\sof\s3/ });
   expect(screen.getAllByText('D+1')).toHaveLength(3);

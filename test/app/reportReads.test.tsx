@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addCalendarDays, getMonth, getSaoPauloDate, getSummaryId, listDates, type PeriodType } from '@vintem/domain';
 
 import { getCollection } from '../../functions/src/core/references';
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
 import { expectFigures } from './expectFigures';
+import { chooseFilter, pressButton, pressControl } from './interactions';
 import { takeReadCount } from './readCounter';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
-import { chooseFilter, pressButton } from './statementActions';
 
 jest.mock('firebase/firestore', () => jest.requireActual('./readCounter').createCountingFirestore());
 
@@ -48,7 +48,7 @@ test('reads 180 documents for 30 days and 72 for 12 months, with 3 units and the
   await expectFigures({ 'Total sold': 9_000 });
   expect(takeReadCount()).toBe(180);
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Month' }));
+  await pressControl('tab', 'Month');
   await screen.findByText('from R$ 36,00 to R$ 36,00');
   expect(screen.getByText('Changed to the last 12 months, to show each month')).toBeOnTheScreen();
   expect(takeReadCount()).toBe(72);

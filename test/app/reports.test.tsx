@@ -6,7 +6,7 @@ import { usePreferencesStore } from '@/store/preferences';
 import { buildBill } from '../support/buildBill';
 import { createTestCompany } from '../support/TestCompany';
 import { expectFigures } from './expectFigures';
-import { pressButton, pressButtons } from './payoutActions';
+import { chooseFilter, pressButton, pressButtons, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -51,7 +51,7 @@ test('a filter with no sales offers to clear it', async () => {
   await openReports();
 
   await pressButton('Method');
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Debit' }));
+  await pressControl('radio', 'Debit');
   await screen.findByText('No sales in this period');
   await pressButton('Clear filters');
 
@@ -85,6 +85,19 @@ test("an operator's closing has gross amounts of their unit only, and sharing it
   );
 });
 
+test("a closing of all devices opens all its sales, whatever the operator's remembered device", async () => {
+  const company = await createTestCompany(getServer());
+  await company.addDevice({ label: 'Balcão' });
+  await company.sendSale({ grossCents: 4_290 });
+  await renderApp({ user: await company.addMember('operator') });
+  await chooseFilter('Device', /^Balcão/);
+  await pressButtons('Daily closing', 'Clear filters');
+
+  await pressButton('See sales');
+
+  expect(await screen.findByText('1 approved · R$ 42,90')).toBeOnTheScreen();
+});
+
 test('the balance explanation says why a balance is negative', async () => {
   const company = await createTestCompany(getServer());
   const { providerRef } = await company.fund(10_000);
@@ -95,7 +108,7 @@ test('the balance explanation says why a balance is negative', async () => {
   await renderApp({ user: company.owner, url: 'vintem://balance' });
 
   await expectFigures({ Settlements: 10_000, Refunds: -10_000, Withdrawals: -4_000, 'Closing balance': -4_000 });
-  expect(screen.getByRole('alert')).toHaveTextContent(/Why is the balance negative\?.*missing R\$ 40,00/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Negative balance.*missing R\$ 40,00/);
 });
 
 test.each(['owner', 'manager'] as const)(

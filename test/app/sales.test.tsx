@@ -4,6 +4,7 @@ import { getSaoPauloDate, getSaoPauloDayStart, MAX_UNITS_PER_MEMBER, PIX_CHARGE_
 
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
 import type { TestUser } from '../support/TestUser';
+import { chooseFilter, fillField, pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -43,14 +44,9 @@ async function openSales(user: TestUser = company.owner, expectedAmounts = ALL_A
   await waitForAmounts(expectedAmounts);
 }
 
-async function selectFilter(filterName: string, optionName: string | RegExp) {
-  await fireEvent.press(screen.getByLabelText(filterName));
-  await fireEvent.press(screen.getByRole('radio', { name: optionName }));
-}
-
 async function searchSales(text: string) {
   if (screen.queryByLabelText('Search')) await fireEvent.press(screen.getByLabelText('Search'));
-  await fireEvent.changeText(screen.getByLabelText('Amount, NSU or last 4 digits'), text);
+  await fillField('Amount, NSU or last 4 digits', text);
 }
 
 test.each([
@@ -63,7 +59,7 @@ test.each([
 ])('filters the rows and the day totals by %s: %s', async (filterName, optionName, expectedAmounts, expectedTotals) => {
   await openSales();
 
-  await selectFilter(filterName, optionName);
+  await chooseFilter(filterName, optionName);
 
   await waitForAmounts(expectedAmounts);
   const totals = screen.queryAllByText(/ approved · /).map((total) => getDefaultNormalizer()(total.props.children));
@@ -72,8 +68,8 @@ test.each([
 
 test('clears filters that match nothing', async () => {
   await openSales();
-  await selectFilter('Unit', 'Jardins');
-  await selectFilter('Method', 'Credit');
+  await chooseFilter('Unit', 'Jardins');
+  await chooseFilter('Method', 'Credit');
 
   await fireEvent.press(await screen.findByText('Clear filters'));
 
@@ -127,6 +123,26 @@ test('shows a charge as expired on time, before the job runs', async () => {
   expect(await screen.findByText('Charge again')).toBeOnTheScreen();
 });
 
+test('charges a refused sale by PIX in the unit of that sale', async () => {
+  const shop = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins'] });
+  const { saleId } = await shop.sendSale({ method: 'debit', deviceSerial: 'UNKNOWN1', unitId: shop.unitIds[1] });
+  await renderApp({ user: shop.owner, url: `vintem://sales/${saleId}` });
+
+  await pressButton('Charge by PIX');
+
+  expect(await screen.findByRole('button', { name: 'Unit: Jardins' })).toBeOnTheScreen();
+});
+
+test('opens the registration of the device that a refused sale came from', async () => {
+  const shop = await createTestCompany(getServer());
+  const { saleId } = await shop.sendSale({ method: 'debit', deviceSerial: 'UNKNOWN1' });
+  await renderApp({ user: shop.owner, url: `vintem://sales/${saleId}` });
+
+  await pressButton(/The device is not registered/);
+
+  expect(await screen.findByDisplayValue('UNKNOWN1')).toBeOnTheScreen();
+});
+
 test('gives the reason for a refusal', async () => {
   await openSales();
 
@@ -138,10 +154,10 @@ test('gives the reason for a refusal', async () => {
 test('keeps its filters while another tab is open', async () => {
   await renderApp({ user: company.owner });
   await fireEvent.press(await screen.findByText('See all'));
-  await selectFilter('Method', 'Credit');
+  await chooseFilter('Method', 'Credit');
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
-  await fireEvent.press(screen.getByRole('tab', { name: 'Sales' }));
+  await pressControl('tab', 'Home');
+  await pressControl('tab', 'Sales');
 
   await waitForAmounts(['R$ 300,00']);
 });

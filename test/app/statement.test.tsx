@@ -10,19 +10,21 @@ import { computeRunningBalances } from '@/pages/statement/runningBalance';
 import { StatementEntriesScreen } from '@/pages/statement/StatementEntriesScreen';
 
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
+import { chooseFilter, pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
-import { chooseFilter, pressButton } from './statementActions';
 
 const { getServer } = setUpAppTests();
 const Stack = createNativeStackNavigator();
 
-const today = getSaoPauloDate(new Date());
-const todayRange = { from: today, to: today };
-
 afterEach(() => {
   getServer().clock.reset();
 });
+
+function getTodayRange(): DateRange {
+  const today = getSaoPauloDate(new Date());
+  return { from: today, to: today };
+}
 
 /** The list is virtualized, so this lists every loaded row in its place. */
 function RunningBalanceList({ range }: { range: DateRange }) {
@@ -55,7 +57,7 @@ test('continues the running balance across a page boundary', async () => {
   const company = await createTestCompany(getServer());
   await sendTransfers(company, 33, '2026-01-05T15:00:00.000Z');
   await company.settle();
-  await renderApp({ user: company.owner, content: <RunningBalanceList range={todayRange} /> });
+  await renderApp({ user: company.owner, content: <RunningBalanceList range={getTodayRange()} /> });
   await waitFor(() => expect(screen.getByTestId('balances')).toHaveTextContent(/^3300 3200 .* 500 400$/));
 
   await fireEvent.press(screen.getByText(/more/i));
@@ -65,12 +67,13 @@ test('continues the running balance across a page boundary', async () => {
 
 test("starts a past period from each unit's closing balance, and the current one from the live balances", async () => {
   const { clock } = getServer();
+  const currentMonth = getMonth(getSaoPauloDate(new Date()));
   const company = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins', 'Moema'] });
   const [, jardinsId, moemaId] = company.unitIds;
-  clock.set(`${addCalendarMonths(getMonth(today), -3)}-15T15:00:00.000Z`);
+  clock.set(`${addCalendarMonths(currentMonth, -3)}-15T15:00:00.000Z`);
   await company.fund(7000, jardinsId);
   await company.fund(400, moemaId);
-  clock.set(`${addCalendarMonths(getMonth(today), -1)}-15T15:00:00.000Z`);
+  clock.set(`${addCalendarMonths(currentMonth, -1)}-15T15:00:00.000Z`);
   await company.fund(50_000);
   await withdraw(company, 12_000);
   clock.reset();
@@ -117,7 +120,7 @@ test('lists the settled part of a refund and its fee, which add up to the line',
   for (const { providerRef } of [settledSale, unsettledSale]) {
     await company.applyEvent({ type: 'sale.refunded', providerRef });
   }
-  const params = { range: todayRange, type: 'refund', isAvailableOnly: true };
+  const params = { range: getTodayRange(), type: 'refund', isAvailableOnly: true };
   const content = (
     <NavigationContainer>
       <Stack.Navigator>
@@ -134,6 +137,22 @@ test('lists the settled part of a refund and its fee, which add up to the line',
     expect(screen.getByRole('button', { name: /Fee returned.*R\$ 0,99/ })).toBeOnTheScreen();
     await app.stop();
   }
+});
+
+test("tells a manager why an owner's withdrawal from all units does not open", async () => {
+  const company = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins'] });
+  await company.fund(10_000);
+  await company.owner.call('requestWithdrawal', {
+    idempotencyKey: randomUUID(),
+    unitId: null,
+    amountCents: 4000,
+    pixKey: null,
+  });
+
+  await renderApp({ user: await company.addMember('manager'), url: 'vintem://statement' });
+
+  expect(await screen.findByText('Only owners see the details')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /PIX withdrawal/ })).toBeNull();
 });
 
 describe('reconciliation', () => {
@@ -170,11 +189,26 @@ describe('reconciliation', () => {
     fetchSpy.mockRestore();
   });
 
+  test('totals a selected sale apart from its settlement', async () => {
+    const company = await createTestCompany(getServer());
+    await company.fund(700);
+    await sendTransfers(company, 1);
+    await renderApp({ user: company.owner, url: 'vintem://statement' });
+    await chooseFilter('Period', 'Today');
+
+    await pressButton('Reconcile several');
+    await pressControl('checkbox', /Whole day/);
+
+    await screen.findByText('2 entries');
+    expect(screen.getByText('Settlements').parent).toHaveTextContent('SettlementsR$ 7,00');
+    expect(screen.queryByText('R$ 8,00')).toBeNull();
+  });
+
   test('reconciles a whole day, with the rows that are not loaded', async () => {
     const company = await openStatement(35);
 
     await pressButton('Reconcile several');
-    await fireEvent.press(await screen.findByRole('checkbox', { name: /Whole day/ }));
+    await pressControl('checkbox', /Whole day/);
     expect((await screen.findByText('35 entries')).parent).toHaveTextContent(/R\$ 35,00/);
     await pressButton('Reconcile');
 

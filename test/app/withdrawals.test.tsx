@@ -5,14 +5,8 @@ import { UNKNOWN_PIX_KEY } from '../fakeProvider/FakeMerchant';
 import { buildBill } from '../support/buildBill';
 import { getInboxCode } from '../support/inbox';
 import { createTestCompany } from '../support/TestCompany';
-import {
-  CONFIRM,
-  createFundedCompany,
-  listSentCents,
-  PAYOUT_TEST_TIMEOUT_MS,
-  pressButton,
-  pressButtons,
-} from './payoutActions';
+import { chooseFilter, fillField, pressButton, pressButtons, pressControl } from './interactions';
+import { CONFIRM, createFundedCompany, listSentCents, PAYOUT_TEST_TIMEOUT_MS } from './payoutActions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 import { createTestPlatform } from './testPlatform';
@@ -24,7 +18,7 @@ const url = 'vintem://withdraw';
 
 async function enterPixKey(text: string) {
   await pressButton('Change');
-  await fireEvent.changeText(screen.getByLabelText('PIX key'), text);
+  await fillField('PIX key', text);
   await pressButton('Use this key');
 }
 
@@ -86,7 +80,7 @@ test('an owner withdraws from the unit that they choose', async () => {
   await screen.findByText('Available: R$ 130,00');
 
   await pressButton('From: All units');
-  await fireEvent.press(screen.getByRole('radio', { name: /^Jardins/ }));
+  await pressControl('radio', /^Jardins/);
   await pressButtons('Withdraw all', 'Continue', CONFIRM);
 
   await screen.findByText('Withdrawal sent');
@@ -94,20 +88,35 @@ test('an owner withdraws from the unit that they choose', async () => {
   expect(await company.verifyLedger()).toEqual([]);
 });
 
-test('an amount under the minimum, an unknown key and a sixth withdrawal each have their own message', async () => {
-  const company = await createFundedCompany(getServer());
-  for (let count = 0; count < 5; count += 1) {
-    const request = { idempotencyKey: randomUUID(), unitId: company.unitId, amountCents: 100, pixKey: null };
-    await company.owner.call('requestWithdrawal', request);
-  }
-  await renderApp({ user: company.owner, url });
+describe('a refusal names its cause', () => {
+  test('an amount under the minimum', async () => {
+    await renderApp({ user: (await createTestCompany(getServer())).owner, url });
 
-  await pressButtons('9', '9', 'Continue');
-  expect(await screen.findByText('The minimum withdrawal is R$ 1,00.')).toBeOnTheScreen();
-  await pressButtons('0', 'Continue');
-  expect(await screen.findByText(/has made today's 5 withdrawals/)).toBeOnTheScreen();
-  await enterPixKey(UNKNOWN_PIX_KEY.value);
-  expect(await screen.findByText(/We couldn't find this PIX key/)).toBeOnTheScreen();
+    await pressButtons('9', '9', 'Continue');
+
+    expect(await screen.findByText('The minimum withdrawal is R$ 1,00.')).toBeOnTheScreen();
+  });
+
+  test('an unknown key', async () => {
+    await renderApp({ user: (await createTestCompany(getServer())).owner, url });
+
+    await enterPixKey(UNKNOWN_PIX_KEY.value);
+
+    expect(await screen.findByText(/We couldn't find this PIX key/)).toBeOnTheScreen();
+  });
+
+  test('a sixth withdrawal in a day', async () => {
+    const company = await createFundedCompany(getServer());
+    for (let count = 0; count < 5; count += 1) {
+      const request = { idempotencyKey: randomUUID(), unitId: company.unitId, amountCents: 100, pixKey: null };
+      await company.owner.call('requestWithdrawal', request);
+    }
+    await renderApp({ user: company.owner, url });
+
+    await pressButtons('1', '00', 'Continue');
+
+    expect(await screen.findByText(/has made today's 5 withdrawals/)).toBeOnTheScreen();
+  });
 });
 
 test('a suspended company sees the reason in place of the button', async () => {
@@ -128,16 +137,12 @@ test.each(['withdrawals', 'bills'])('the history of %s filters by status, period
   if (path === 'bills') await company.owner.call('payBill', { ...request, line: buildBill().line });
   else await company.owner.call('requestWithdrawal', { ...request, pixKey: null });
   await renderApp({ user: company.owner, url: `vintem://${path}` });
-  if (path === 'bills') await fireEvent.press(await screen.findByRole('tab', { name: 'History' }));
+  if (path === 'bills') await pressControl('tab', 'History');
 
-  async function selectFilter(chipName: string, optionName: string) {
-    await pressButton(chipName);
-    await fireEvent.press(screen.getByRole('radio', { name: optionName }));
-  }
-  await selectFilter('Status', 'Paid');
-  await selectFilter('Period', 'Last 7 days');
+  await chooseFilter('Status', 'Paid');
+  await chooseFilter('Period', 'Last 7 days');
   await screen.findByRole('button', { name: /R\$ 40,00/ });
-  await selectFilter('Unit', 'Jardins');
+  await chooseFilter('Unit', 'Jardins');
   await screen.findByText('Nothing matches these filters');
   await pressButton('Clear filters');
 

@@ -1,14 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  CONFIRM,
-  createFundedCompany,
-  interceptRequest,
-  listSentCents,
-  PAYOUT_TEST_TIMEOUT_MS,
-  pressButton,
-  pressButtons,
-} from './payoutActions';
+import { pressButton, pressButtons } from './interactions';
+import { CONFIRM, createFundedCompany, interceptRequest, listSentCents, PAYOUT_TEST_TIMEOUT_MS } from './payoutActions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 

@@ -66,7 +66,6 @@ test('saved bills are listed by due date and opened', async ({ page, server, t, 
   await getButton(LONG_NAME).click();
   await capture('bills-saved-bill');
   await getButton(t('bills.savedBill.pay')).click();
-  await getButton(t('withdrawals.payout.confirmWith.biometrics')).click();
   await expect(page.getByText(t('errors.insufficientBalance'))).toBeVisible();
   await capture('bills-refused');
 

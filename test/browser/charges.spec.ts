@@ -151,7 +151,7 @@ test('an operator gets a late code, cancels the charge and charges again', async
   await expect(page.getByText(t('charges.expired.canceled'))).toBeVisible();
   await capture('charges-canceled');
 
-  await getButton(page, t('charges.expired.chargeAgain')).click();
+  await getButton(page, t('sales.actions.chargeAgain')).click();
   await expect(page.getByLabel(t('charges.new.description'))).toHaveValue('Café da manhã');
   await context.setOffline(true);
   await expect(getButton(page, t('common.offline'))).toBeDisabled();

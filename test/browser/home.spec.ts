@@ -25,7 +25,7 @@ test('an owner reads the day, picks a unit, hides amounts and goes offline', asy
 
 test('an operator has no money shortcuts', async ({ page, t, openApp, capture }) => {
   await openApp('operator');
-  await expect(page.getByText(t('home.today.averageTicket'))).toBeVisible();
+  await expect(page.getByText(t('reports.averageTicket'))).toBeVisible();
   await expect(page.getByRole('button', { name: t('home.shortcuts.withdraw') })).toBeHidden();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await capture('home-operator');

@@ -107,7 +107,7 @@ test('a new company starts empty, then meets large and negative amounts', async 
   await company.owner.call('requestWithdrawal', withdrawal);
   await company.applyEvent({ type: 'sale.chargeback', providerRef, disputeId: randomUUID() });
   await pressButton(page, t('reports.balance.availableNow'));
-  await expect(page.getByText(t('reports.balance.negative.cause'))).toBeVisible();
+  await expect(page.getByText(t('home.balance.negativeMessage', { amount: 'R$ 2.000,00' }))).toBeVisible();
   await capture('reports-balance-negative');
 });
 

@@ -71,7 +71,7 @@ test('each status explains itself, with long names and large amounts', async ({
   await owner.call('refundSale', { idempotencyKey: randomUUID(), saleId });
 
   await openApp(owner, '/sales');
-  await expect(page.getByText(t('sales.statuses.refunded'))).toBeVisible();
+  await expect(page.getByText(t('sales.refunding'))).toBeVisible();
   await capture('sales-statuses');
 
   for (const [state, amount, expectedText] of [

@@ -105,7 +105,7 @@ test('a line of the balance explanation opens its entries', async ({ page, serve
   await capture('statement-subtotals');
 
   await openApp(company.owner, '/balance');
-  await page.getByRole('button', { name: t('reports.balance.lines.refund') }).click();
+  await page.getByRole('button', { name: t('statement.types.refund') }).click();
   await expect(page.getByText(t('statement.totals.total')).locator('..')).toContainText('R$ 89,01');
   await capture('statement-entries');
 });

@@ -7,7 +7,9 @@ import { getUsers } from '../../../functions/src/core/references';
 import { createI18n } from '../../../src/lib/i18n';
 import type { LocalServer } from '../../support/LocalServer';
 import { startSharedServer } from '../../support/startSharedServer';
+import { waitForTimeLeftInDay } from '../../support/waitForTimeLeftInDay';
 
+const MAX_TEST_DURATION_MS = 240_000;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 /** Reports of conditions that the tests set up: refused or offline requests, and reduced motion. */
@@ -18,6 +20,8 @@ const EXPECTED_MESSAGES = [
 ];
 
 interface Fixtures {
+  /** Keeps each test within one São Paulo day. */
+  singleDay: void;
   /** The app's texts in the project's language, so that one test serves both languages. */
   t: TFunction;
   /** Opens `path` signed in as a fixture user or as a member of the seeded bakery, which tests only read. */
@@ -34,6 +38,11 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
       await server.stop();
     },
     { scope: 'worker' },
+  ],
+
+  singleDay: [
+    ({}, provide) => waitForTimeLeftInDay(MAX_TEST_DURATION_MS).then(provide),
+    { auto: true, timeout: 2 * MAX_TEST_DURATION_MS },
   ],
 
   page: async ({ page }, provide) => {

@@ -1,17 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
 
+import { pressButton } from './interactions';
 import type { RunningApp } from './renderApp';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** Opens a filter chip and picks one of its options. */
-export async function chooseFilter(filterName: string, optionName: string | RegExp): Promise<void> {
-  await pressButton(new RegExp(`^${filterName}(:|$)`));
-  await fireEvent.press(await screen.findByRole('radio', { name: optionName }));
-}
 
 /** Picks an option in the open export sheet, and returns the file that is shared. */
 export async function exportFile({ platform }: RunningApp, optionName: RegExp) {
