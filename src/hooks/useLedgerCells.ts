@@ -1,32 +1,33 @@
-import { listLedgerCells, splitRangeByMonth, type DateRange, type LedgerCell } from '@vintem/domain';
+import { listLedgerCells, type DateRange, type LedgerCell } from '@vintem/domain';
 import { useMemo } from 'react';
 
+import { planSummaries, subtractDayCells } from '@/lib/ledgerRange';
 import { combineQueries, type LiveResult } from '@/lib/queryResult';
 import type { UnitScope } from '@/services/live/sources';
 import { getLedgerSummariesQuery } from '@/services/summaries';
 
 import { useLiveQuery } from './useLiveQuery';
 
-/** The ledger's totals over `range`, from the fewest documents: months where they fit whole, days at the edges. */
+/** The ledger's totals over `range`, from the fewest documents. A cell's `period` can be a month that it covers in part. */
 export function useLedgerCells(scope: UnitScope, range: DateRange): LiveResult<LedgerCell[]> {
-  const { months, dayRanges } = splitRangeByMonth(range);
-  const [firstMonth, lastMonth] = [months[0], months[months.length - 1]];
+  const { months, dayRanges } = planSummaries(range);
   const [leadingDays, trailingDays] = dayRanges;
 
-  const monthSource =
-    firstMonth && lastMonth ? getLedgerSummariesQuery(scope, 'month', { from: firstMonth, to: lastMonth }) : null;
-  const monthQuery = useLiveQuery(monthSource);
+  const monthQuery = useLiveQuery(months && getLedgerSummariesQuery(scope, 'month', months));
   const leadingQuery = useLiveQuery(leadingDays ? getLedgerSummariesQuery(scope, 'day', leadingDays) : null);
   const trailingQuery = useLiveQuery(trailingDays ? getLedgerSummariesQuery(scope, 'day', trailingDays) : null);
 
   const combinedQuery = combineQueries({
-    ...(monthSource && { monthQuery }),
+    ...(months && { monthQuery }),
     ...(leadingDays && { leadingQuery }),
     ...(trailingDays && { trailingQuery }),
   });
-  const cells = useMemo(
-    () => listLedgerCells([...(monthQuery.data ?? []), ...(leadingQuery.data ?? []), ...(trailingQuery.data ?? [])]),
-    [monthQuery.data, leadingQuery.data, trailingQuery.data],
-  );
+  const { from, to } = range;
+  const cells = useMemo(() => {
+    const dayCells = listLedgerCells([...(leadingQuery.data ?? []), ...(trailingQuery.data ?? [])]);
+    const isInRange = ({ period }: LedgerCell): boolean => period >= from && period <= to;
+    const excludedCells = dayCells.filter((cell) => !isInRange(cell));
+    return [...subtractDayCells(listLedgerCells(monthQuery.data ?? []), excludedCells), ...dayCells.filter(isInRange)];
+  }, [from, to, monthQuery.data, leadingQuery.data, trailingQuery.data]);
   return { ...combinedQuery, data: combinedQuery.data && cells };
 }

@@ -1,5 +1,5 @@
 import type { Sale } from '@vintem/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoSalesState } from '@/components/NoSalesState';
@@ -10,6 +10,9 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useOperatorDevice } from '@/hooks/useOperatorDevice';
 import type { LiveResult } from '@/lib/queryResult';
+
+// Home renders once for each of the listeners that a sale changes.
+const MemoizedSaleRow = memo(SaleRow);
 
 export function LatestSales({ query }: { query: LiveResult<Sale[]> }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export function LatestSales({ query }: { query: LiveResult<Sale[]> }): ReactElem
         {(sales) => (
           <RowGroup>
             {sales.map((sale) => (
-              <SaleRow key={sale.id} sale={sale} hasDate={sale.saoPauloDate !== today} />
+              <MemoizedSaleRow key={sale.id} sale={sale} hasDate={sale.saoPauloDate !== today} />
             ))}
           </RowGroup>
         )}
