@@ -172,7 +172,7 @@ test('a tax ID of another company returns to its step with the reason', async ()
 
   await pressButton('Submit registration');
 
-  expect(await screen.findByText(/Another company already has this CPF or CNPJ/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Another company already has this CNPJ or CPF/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
 });
 
