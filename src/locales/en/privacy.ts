@@ -33,7 +33,7 @@ export const privacy: typeof ptBR = {
         },
         {
           label: 'On this phone',
-          text: 'An encrypted copy of your latest lists, for use without internet. It lasts up to 30 days and is erased when you sign out.',
+          text: 'An encrypted copy of your latest lists, for use without internet. It lasts up to 30 days and is erased when you sign out. An unsent registration stays here too, until you send it or sign out.',
         },
       ],
     },

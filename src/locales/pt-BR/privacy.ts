@@ -28,7 +28,7 @@ export const privacy = {
         },
         {
           label: 'Neste celular',
-          text: 'Uma cópia criptografada das últimas listas, para uso sem internet. Ela dura até 30 dias e é apagada quando você sai da conta.',
+          text: 'Uma cópia criptografada das últimas listas, para uso sem internet. Ela dura até 30 dias e é apagada quando você sai da conta. Um cadastro não enviado também fica aqui, até o envio ou até você sair.',
         },
       ],
     },
