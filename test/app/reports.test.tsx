@@ -22,7 +22,7 @@ async function openReports() {
   await company.sendSale();
   await company.sendSale({ grossCents: 2_500, occurredAt: new Date(Date.now() - 6 * DAY_MS).toISOString() });
   await renderApp({ user: company.owner, url: 'vintem://reports' });
-  const chart = await screen.findByRole('slider', { name: 'Sales by day' });
+  const chart = await screen.findByRole('adjustable', { name: 'Sales by day' });
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 326, height: 184 } } });
   return chart;
 }
@@ -130,7 +130,7 @@ test.each(['owner', 'manager'] as const)(
     await renderApp({ user, url: 'vintem://forecast' });
 
     await expectFigures({ 'Available now': 10_000, Receivables: 4_950, 'Bills to pay': -21_000 });
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 20, text: /−\sR\$\s60,50$/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 20, text: /−\sR\$\s60,50$/ });
     expect(screen.getByText('You are R$ 60,50 short that day.')).toBeOnTheScreen();
     expect(screen.getByText('1 bill with no amount is not in the forecast: Águas do Vale')).toBeOnTheScreen();
   },
