@@ -17,7 +17,12 @@ export const languageSchema = z.enum(languages);
 export const idSchema = z.uuid();
 /** A Firebase Authentication UID, which is not a UUID. Firestore reserves document IDs of the form `__x__`. */
 export const userIdSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
-export const nameSchema = textSchema.trim().min(1, 'required').max(MAX_NAME_LENGTH, 'nameTooLong');
+/** Repeated spaces and pasted line breaks become one space. */
+export const nameSchema = textSchema
+  .overwrite((input) => input.replace(/\s+/g, ' '))
+  .trim()
+  .min(1, 'required')
+  .max(MAX_NAME_LENGTH, 'nameTooLong');
 export const descriptionSchema = textSchema.trim().max(MAX_DESCRIPTION_LENGTH, 'descriptionTooLong');
 export const calendarDateSchema = z.string().refine(isCalendarDate, 'invalidDate');
 export const amountCentsSchema = z

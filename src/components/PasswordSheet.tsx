@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CURRENT_PASSWORD_FIELD_PROPS } from '@/constants/credentialFields';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePasswordCheck } from '@/hooks/usePasswordCheck';
 
@@ -39,11 +40,9 @@ export function PasswordSheet({ reason, onConfirm, onCancel }: PasswordSheetProp
     >
       <Text tone="secondary">{reason}</Text>
       <TextField
-        label={t('shell.identity.password')}
-        icon="lock-closed-outline"
-        isPassword
+        label={t('auth.password')}
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         autoFocus
-        autoComplete="current-password"
         returnKeyType="done"
         value={password}
         onChangeText={setPassword}

@@ -20,8 +20,8 @@ test.each<[AlertContent, string, string]>([
   [{ kind: 'saleRefused', ...sale, reason: 'deviceBlocked' }, 'Sale of R$ 42,90 refused', 'blocked'],
   [{ kind: 'saleRefunded', ...sale }, 'Sale of R$ 42,90 refunded', 'returned to the customer'],
   [{ kind: 'chargeback', ...sale }, 'Chargeback on a sale of R$ 42,90', 'withheld'],
-  [{ kind: 'disputeWon', ...sale }, 'Chargeback of R$ 42,90 reversed', 'the amount is yours'],
-  [{ kind: 'refundFailed', ...sale }, 'Refund of R$ 42,90 failed', 'did not go through'],
+  [{ kind: 'disputeWon', ...sale }, 'Dispute of R$ 42,90 won', 'the amount is yours'],
+  [{ kind: 'refundFailed', ...sale }, 'Refund of R$ 42,90 failed', 'did not get the money back'],
   [{ kind: 'deviceOffline', deviceId: 'device', deviceLabel: 'Caixa 1' }, 'Caixa 1 went offline', 'connected'],
   [{ kind: 'feeChanged', changes: [debitChange] }, 'One fee changed', 'Debit: from 1,49% to 1,39%'],
   [

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
 import { STORED_COPIES_KEY } from '@/services/live/storedCopies';
@@ -7,19 +7,11 @@ import { STORED_COPIES_KEY } from '@/services/live/storedCopies';
 import { getUsers } from '../../functions/src/core/references';
 import { createTestCompany } from '../support/TestCompany';
 import { createTestUser, type TestUser } from '../support/TestUser';
+import { fillField, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
 const { getServer } = setUpAppTests();
-
-async function pressButton(name: string | RegExp) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  await userEvent.press(screen.getByRole('button', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function readUser({ id }: TestUser) {
   return (await getUsers(getServer().context).doc(id).get()).data();
@@ -75,7 +67,7 @@ describe('changing the password', () => {
     const { app, owner } = await openAccount();
 
     await submitPasswords(owner.password, 'a-brand-new-password');
-    await screen.findByText('Password changed.');
+    await screen.findByText('Password changed');
 
     await getUsers(getServer().context).doc(owner.id).update({ name: 'Ana Renamed' });
     expect(await screen.findByText('Ana Renamed')).toBeOnTheScreen();
@@ -101,7 +93,7 @@ describe('signing out of all phones', () => {
     await pressButton(/Sign out of all phones/);
     await pressButton('Sign out of all');
 
-    expect(await screen.findByText('You are signed out of all phones.')).toBeOnTheScreen();
+    expect(await screen.findByText('You are signed out of all phones')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     await expect(owner.call('exportPersonalData', {})).rejects.toMatchObject({ code: 'sessionRevoked' });
   });
@@ -134,7 +126,7 @@ describe('deleting the account', () => {
 
     await confirmDeletion(manager.password);
 
-    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect(await readUser(manager)).toBeUndefined();
     const records = JSON.stringify([await company.list('members'), await company.list('auditEvents')]);
@@ -176,7 +168,7 @@ describe('deleting the account', () => {
     await fillField('Password', company.owner.password);
     await pressButton('Close for good');
 
-    expect(await screen.findByText('Company closed.')).toBeOnTheScreen();
+    expect(await screen.findByText('Company closed')).toBeOnTheScreen();
     expect(await screen.findByText("What is your business's CNPJ or CPF?")).toBeOnTheScreen();
     expect(await company.getCompany()).toMatchObject({ status: 'closed' });
   });

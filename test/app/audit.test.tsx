@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestCompany } from '../support/TestCompany';
-import { pressButton, pressControl } from './interactions';
+import { chooseFilter, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -17,15 +17,10 @@ async function renderAuditLog() {
   await screen.findByText('Ana Souza removed Bruno Alves from the team');
 }
 
-async function selectFilter(chipName: string, optionName: string) {
-  await pressButton(chipName);
-  await pressControl('radio', optionName);
-}
-
 test('filters by a person who has left the team', async () => {
   await renderAuditLog();
 
-  await selectFilter('Person', 'Bruno Alves');
+  await chooseFilter('Person', 'Bruno Alves');
 
   expect(await screen.findByText('Bruno Alves blocked the device Caixa 1')).toBeOnTheScreen();
   expect(screen.queryByText('Ana Souza')).toBeNull();
@@ -34,10 +29,10 @@ test('filters by a person who has left the team', async () => {
 test('filters by action, then offers to clear filters that match nothing', async () => {
   await renderAuditLog();
 
-  await selectFilter('Action', 'Devices');
+  await chooseFilter('Action', 'Devices');
   expect(await screen.findByText('Ana Souza added the device Caixa 1')).toBeOnTheScreen();
   expect(screen.queryByText(/from the team/)).toBeNull();
-  await selectFilter('Person', 'Payment service');
+  await chooseFilter('Person', 'Payment service');
   await pressButton('Clear filters');
 
   expect(await screen.findByText('Ana Souza removed Bruno Alves from the team')).toBeOnTheScreen();

@@ -1,14 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressButton } from './interactions';
 
 export const VERIFICATION_BANNER = /We are verifying your registration/;
-
-export async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Answers the first three steps, and stops at the ID document. */
 export async function answerQuestions(taxId: string, tradeName = 'Padaria Aurora') {

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { STORED_COPIES_KEY } from '@/services/live/storedCopies';
 
 import { getInboxCode } from '../support/inbox';
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
+import { fillField, pressButton } from './interactions';
 import { setUpPhoneEvents } from './phoneEvents';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
@@ -37,10 +38,6 @@ async function leaveAndReturn(durationMs: number) {
   await phone.setAppState('background');
   phone.passTime(durationMs);
   await phone.setAppState('active');
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function unlockWithBiometrics({ platform }: Awaited<ReturnType<typeof openApp>>) {
@@ -183,7 +180,7 @@ describe('while locked', () => {
   test('an open sheet shows the lock, and keeps its text for the unlock', async () => {
     const app = await openApp('vintem://account');
     await pressButton('Edit name');
-    await fireEvent.changeText(screen.getByLabelText('Your name'), 'Ana Maria');
+    await fillField('Your name', 'Ana Maria');
 
     await leaveAndReturn(FIVE_MINUTES_MS);
 
@@ -225,10 +222,10 @@ describe('while locked', () => {
     await openApp(undefined, { authenticationMethod: 'none' });
     await leaveAndReturn(FIVE_MINUTES_MS);
 
-    await fireEvent.changeText(await screen.findByLabelText('Password'), 'wrong-password');
+    await fillField('Password', 'wrong-password');
     await pressButton('Unlock');
     await screen.findByText('Wrong password. Check it and try again.');
-    await fireEvent.changeText(screen.getByLabelText('Password'), company.owner.password);
+    await fillField('Password', company.owner.password);
     await pressButton('Unlock');
 
     expect((await screen.findAllByText(AMOUNT))[0]).toBeVisible();
@@ -240,8 +237,8 @@ describe('while locked', () => {
 
     await pressButton('Sign out');
     await pressButton('Yes, sign out');
-    await fireEvent.changeText(await screen.findByLabelText('E-mail'), company.owner.email);
-    await fireEvent.changeText(screen.getByLabelText('Password'), company.owner.password);
+    await fillField('E-mail', company.owner.email);
+    await fillField('Password', company.owner.password);
     await pressButton('Sign in');
     const codeInput = await screen.findByLabelText('6-digit code');
     await fireEvent.changeText(codeInput, await getInboxCode(company.owner.email));

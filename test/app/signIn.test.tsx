@@ -1,23 +1,16 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { PORTS } from '../../dev/stack/settings';
 import { getInboxCode } from '../support/inbox';
 import { createTestCompany } from '../support/TestCompany';
 import { createTestUser } from '../support/TestUser';
 import { getClosedPort } from './getClosedPort';
+import { fillField, pressButton } from './interactions';
 import { renderApp, type RunningApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 import { createTestPlatform } from './testPlatform';
 
 const { getServer } = setUpAppTests();
-
-async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitPassword(email: string, password: string) {
   await fillField('E-mail', email);
@@ -145,13 +138,25 @@ describe('registration', () => {
 
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
   });
+
+  test('offers a password reset for an address that has an account', async () => {
+    const user = await createTestUser(getServer());
+    await renderApp();
+    await submitRegistration(user.email, 'another-password');
+    await screen.findByText(/already has an account/);
+
+    await pressButton('Forgot password');
+
+    await screen.findByRole('heading', { name: 'Forgot your password?' });
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(user.email);
+  });
 });
 
 test('a forgotten password is replaced with the mailed code, which signs the user in', async () => {
   const { owner } = await createTestCompany(getServer());
   await renderApp();
   await fillField('E-mail', owner.email);
-  await userEvent.press(screen.getByText('Forgot password'));
+  await pressButton('Forgot password');
   await pressButton('Send code');
 
   await enterMailedCode(owner.email);

@@ -28,7 +28,7 @@ test('a user edits their account, and deletes it', async ({ page, t, server, ope
   await capture('account-overview');
 
   await getButton(t('account.profile.editName')).click();
-  await page.getByRole('textbox', { name: t('account.profile.name') }).fill(LONG_NAME);
+  await page.getByRole('textbox', { name: t('auth.register.name') }).fill(LONG_NAME);
   await capture('account-edit-name');
   await getButton(t('common.actions.save')).click();
   await expect(page.getByText(t('account.profile.nameSaved'))).toBeVisible();
@@ -50,20 +50,20 @@ test('a user edits their account, and deletes it', async ({ page, t, server, ope
   await getButton(t('account.changePassword.title')).click();
   const currentPasswordField = page.getByRole('textbox', { name: t('account.changePassword.currentPassword') });
   await currentPasswordField.fill('not-the-password');
-  await page.getByRole('textbox', { name: t('account.changePassword.newPassword') }).fill('a-brand-new-password');
+  await page.getByRole('textbox', { name: t('auth.newPassword') }).fill('a-brand-new-password');
   await getButton(t('account.changePassword.submit')).click();
   await expect(page.getByText(t('errors.wrongPassword'))).toBeVisible();
   await capture('account-change-password');
   await currentPasswordField.fill(user.password);
   await getButton(t('account.changePassword.submit')).click();
-  await expect(page.getByText(t('account.changePassword.done'))).toBeVisible();
+  await expect(page.getByText(t('auth.passwordChanged'))).toBeVisible();
   await expect(page.getByRole('status')).toBeHidden();
 
   await getButton(t('account.deleteAccount.title')).click();
   await expect(page.getByText(t('account.deleteAccount.heading'))).toBeVisible();
   await capture('account-delete');
   await getButton(t('account.deleteAccount.title')).click();
-  await page.getByRole('textbox', { name: t('shell.identity.password') }).fill('a-brand-new-password');
+  await page.getByRole('textbox', { name: t('auth.password') }).fill('a-brand-new-password');
   await capture('account-delete-confirmation');
   await getButton(t('account.deleteAccount.confirm')).click();
   await expect(page.getByText(t('account.deleteAccount.done'))).toBeVisible();
@@ -89,7 +89,7 @@ test('a sole owner is told what to resolve', async ({ page, t, server, openApp, 
 
 test('the lock covers an open sheet, which returns as it was', async ({ page, t, server, openApp, capture }) => {
   const { owner } = await createTestCompany(server);
-  const nameField = page.getByRole('textbox', { name: t('account.profile.name') });
+  const nameField = page.getByRole('textbox', { name: t('auth.register.name') });
   const sheet = page.getByRole('dialog');
   await openApp(owner, '/account');
   await page.getByRole('button', { name: t('account.profile.editName') }).click();
@@ -102,7 +102,7 @@ test('the lock covers an open sheet, which returns as it was', async ({ page, t,
   await capture('lock-biometrics');
 
   await sheet.getByRole('button', { name: t('account.lock.usePassword') }).click();
-  const passwordField = sheet.getByRole('textbox', { name: t('shell.identity.password') });
+  const passwordField = sheet.getByRole('textbox', { name: t('auth.password') });
   await passwordField.fill('not-the-password');
   await passwordField.press('Enter');
   await expect(sheet.getByText(t('errors.wrongPassword'))).toBeVisible();

@@ -87,7 +87,7 @@ test('a forgotten password is replaced with the mailed code', async ({ page, t, 
   await capture('auth-reset-password');
 
   await page.getByRole('textbox', { name: t('shell.code.label') }).fill(getOtherCode(await getInboxCode(user.email)));
-  await page.getByRole('textbox', { name: t('auth.resetPassword.newPassword') }).fill('a-brand-new-password');
+  await page.getByRole('textbox', { name: t('auth.newPassword') }).fill('a-brand-new-password');
   await saveButton.click();
   await expect(page.getByText(t('errors.invalidCode'))).toBeVisible();
   await capture('auth-reset-password-wrong-code');

@@ -11,7 +11,6 @@ export const INVITATION_LIFETIME_DAYS = 7;
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 export const documentContentTypes = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
 
-/** Serials ignore case and spaces. */
 /** Ignores case, spaces and the "S/N:" that precedes the serial on a device's label. */
 export const serialSchema = z
   .string()

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, TextField } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
+import { CURRENT_PASSWORD_FIELD_PROPS } from '@/constants/credentialFields';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -72,11 +73,9 @@ function PasswordUnlock({ deviceButton }: { deviceButton?: ReactElement }): Reac
     >
       {isOffline && !deviceButton && <Banner icon="cloud-offline-outline" message={t('account.lock.offlineHint')} />}
       <TextField
-        label={t('shell.identity.password')}
-        icon="lock-closed-outline"
-        isPassword
+        label={t('auth.password')}
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         autoFocus={deviceButton !== undefined}
-        autoComplete="current-password"
         returnKeyType="go"
         value={password}
         onChangeText={setPassword}

@@ -13,9 +13,8 @@ export const account: typeof ptBR = {
   },
   profile: {
     editName: 'Edit name',
-    name: 'Your name',
     nameHint: 'This is how your team sees you.',
-    nameSaved: 'Name changed.',
+    nameSaved: 'Name changed',
   },
   security: {
     title: 'Security',
@@ -28,7 +27,7 @@ export const account: typeof ptBR = {
     message:
       'Your account is signed out at once on every phone, including this one. If someone may know your password, change it too.',
     confirm: 'Sign out of all',
-    done: 'You are signed out of all phones.',
+    done: 'You are signed out of all phones',
   },
   data: {
     title: 'Your data',
@@ -41,10 +40,8 @@ export const account: typeof ptBR = {
     title: 'Change password',
     message: 'You stay signed in on this phone. On the others, you will need to sign in again.',
     currentPassword: 'Current password',
-    newPassword: 'New password',
     submit: 'Save new password',
     forgotHint: 'Forgot your current password? Sign out and tap “Forgot password”.',
-    done: 'Password changed.',
   },
   consequences: 'What happens',
   openItems: {
@@ -75,7 +72,7 @@ export const account: typeof ptBR = {
     openCompany: 'Open this company',
     confirmTitle: 'Delete the account for good?',
     confirm: 'Delete for good',
-    done: 'Your account has been deleted.',
+    done: 'Your account has been deleted',
   },
   closeCompany: {
     title: 'Close company',
@@ -87,7 +84,7 @@ export const account: typeof ptBR = {
     retained: 'Financial records are kept, as the law requires, but leave the app. Export the statement first.',
     confirmTitle: 'Close the company for good?',
     confirm: 'Close for good',
-    done: 'Company closed.',
+    done: 'Company closed',
   },
   passwordConfirmation: 'This cannot be undone. Enter your password to confirm.',
 };

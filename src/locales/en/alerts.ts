@@ -21,12 +21,12 @@ export const alerts: typeof ptBR = {
       message: 'The customer disputed it with their bank. The amount is withheld until the decision.',
     },
     disputeWon: {
-      title: 'Chargeback of {{amount}} reversed',
+      title: 'Dispute of {{amount}} won',
       message: 'The sale stands again and the amount is yours.',
     },
     refundFailed: {
       title: 'Refund of {{amount}} failed',
-      message: 'The refund you asked for did not go through. Check the sale.',
+      message: 'The customer did not get the money back. Check the sale.',
     },
     deviceOffline: { title: '{{device}} went offline', message: 'Check that the device is on and connected.' },
     feeChanged: {
@@ -62,7 +62,7 @@ export const alerts: typeof ptBR = {
       title: "The company's PIX key changed",
       message: 'The new key is {{pixKey}}. Check that you recognize it.',
     },
-    ownerGranted: { title: 'Owner access granted', message: 'To {{email}}. Check that you recognize it.' },
+    ownerGranted: { title: 'Owner access granted', message: 'Granted to {{email}}. Check that you recognize it.' },
   },
   feeChange: {
     title: 'Fee change',

@@ -5,6 +5,8 @@ export const auth: typeof ptBR = {
   unreachable: 'We could not connect. Check your internet and try again.',
   email: 'E-mail',
   password: 'Password',
+  newPassword: 'New password',
+  passwordChanged: 'Password changed',
   passwordHint: 'Use {{length}} or more characters.',
   signIn: {
     submit: 'Sign in',
@@ -28,8 +30,6 @@ export const auth: typeof ptBR = {
   resetPassword: {
     title: 'Create a new password',
     sentTo: 'If there is an account, we sent a 6-digit code to',
-    newPassword: 'New password',
     submit: 'Save and sign in',
-    done: 'Password changed.',
   },
 };

@@ -15,7 +15,7 @@ export const privacy: typeof ptBR = {
         },
         {
           label: 'Your company',
-          text: 'CNPJ or CPF, legal name, trade name and PIX key, to verify the business and make withdrawals. The ID document goes straight to the payment partner, which deletes it after its review.',
+          text: 'CNPJ or CPF, legal name, trade name and PIX key, to verify the business and make withdrawals. The ID document goes straight to the payment service, which deletes it after its review.',
         },
         {
           label: 'Sales and payments',
@@ -40,7 +40,7 @@ export const privacy: typeof ptBR = {
     recipients: {
       title: 'Who else receives it',
       items: [
-        { label: 'Payment partner', text: 'The company’s registration, slip payers and withdrawal destinations.' },
+        { label: 'Payment service', text: 'The company’s registration, slip payers and withdrawal destinations.' },
         { label: 'E-mail service', text: 'Codes and invitations, with their recipients’ addresses.' },
         {
           label: 'Google',

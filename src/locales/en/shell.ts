@@ -48,7 +48,6 @@ export const shell: typeof ptBR = {
   },
   identity: {
     title: 'Confirm it is you',
-    password: 'Password',
     confirm: 'Confirm password',
     failed: 'We could not confirm it is you. Try again.',
   },

@@ -11,9 +11,8 @@ export const account = {
   },
   profile: {
     editName: 'Editar nome',
-    name: 'Seu nome',
     nameHint: 'É assim que a sua equipe vê você.',
-    nameSaved: 'Nome alterado.',
+    nameSaved: 'Nome alterado',
   },
   security: {
     title: 'Segurança',
@@ -26,7 +25,7 @@ export const account = {
     message:
       'Sua conta é desconectada na hora em todos os celulares, inclusive neste. Se alguém pode saber a sua senha, troque a senha também.',
     confirm: 'Sair de todos',
-    done: 'Você saiu de todos os celulares.',
+    done: 'Você saiu de todos os celulares',
   },
   data: {
     title: 'Seus dados',
@@ -39,10 +38,8 @@ export const account = {
     title: 'Trocar senha',
     message: 'Você continua conectado neste celular. Nos outros, será preciso entrar de novo.',
     currentPassword: 'Senha atual',
-    newPassword: 'Nova senha',
     submit: 'Salvar nova senha',
     forgotHint: 'Esqueceu a senha atual? Saia da conta e toque em “Esqueci minha senha”.',
-    done: 'Senha alterada.',
   },
   consequences: 'O que acontece',
   openItems: {
@@ -66,14 +63,15 @@ export const account = {
     access: 'Você sai de todas as empresas e de todos os celulares.',
     retained: 'Vendas, saques e extratos ficam com a empresa, como a lei exige, sem o seu nome de usuário.',
     blockedHeading: 'Antes de excluir a conta',
-    blockedMessage_one: 'Uma empresa tem só você como proprietário. Passe esse papel a alguém ou encerre a empresa.',
+    blockedMessage_one:
+      'Uma empresa tem só você como proprietário. Torne outra pessoa proprietária ou encerre a empresa.',
     blockedMessage_other:
-      '{{count}} empresas têm só você como proprietário. Em cada uma, passe esse papel a alguém ou encerre a empresa.',
+      '{{count}} empresas têm só você como proprietário. Em cada uma, torne outra pessoa proprietária ou encerre a empresa.',
     addOwner: 'Tornar alguém proprietário',
     openCompany: 'Abrir esta empresa',
     confirmTitle: 'Excluir a conta de vez?',
     confirm: 'Excluir de vez',
-    done: 'Sua conta foi excluída.',
+    done: 'Sua conta foi excluída',
   },
   closeCompany: {
     title: 'Encerrar empresa',
@@ -85,7 +83,7 @@ export const account = {
     retained: 'Os registros financeiros são guardados, como a lei exige, mas saem do app. Exporte o extrato antes.',
     confirmTitle: 'Encerrar a empresa de vez?',
     confirm: 'Encerrar de vez',
-    done: 'Empresa encerrada.',
+    done: 'Empresa encerrada',
   },
   passwordConfirmation: 'Isso não pode ser desfeito. Digite a sua senha para confirmar.',
 };

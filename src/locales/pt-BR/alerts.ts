@@ -18,10 +18,10 @@ export const alerts = {
       title: 'Venda de {{amount}} contestada',
       message: 'O cliente contestou no banco. O valor fica retido até a decisão.',
     },
-    disputeWon: { title: 'Contestação de {{amount}} revertida', message: 'A venda voltou a valer e o valor é seu.' },
+    disputeWon: { title: 'Disputa de {{amount}} ganha', message: 'A venda voltou a valer e o valor é seu.' },
     refundFailed: {
       title: 'O estorno de {{amount}} falhou',
-      message: 'O estorno que você pediu não foi concluído. Confira a venda.',
+      message: 'O cliente não recebeu o valor de volta. Confira a venda.',
     },
     deviceOffline: {
       title: '{{device}} ficou sem sinal',
@@ -58,8 +58,8 @@ export const alerts = {
       message: 'A nova chave é {{pixKey}}. Confira se você reconhece.',
     },
     ownerGranted: {
-      title: 'Acesso de proprietário concedido',
-      message: 'Para {{email}}. Confira se você reconhece.',
+      title: 'Novo acesso de proprietário',
+      message: 'Concedido a {{email}}. Confira se você reconhece.',
     },
   },
   feeChange: {

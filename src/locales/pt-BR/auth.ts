@@ -3,6 +3,8 @@ export const auth = {
   unreachable: 'Não conseguimos conectar. Confira sua internet e tente de novo.',
   email: 'E-mail',
   password: 'Senha',
+  newPassword: 'Nova senha',
+  passwordChanged: 'Senha alterada',
   passwordHint: 'Use {{length}} caracteres ou mais.',
   signIn: {
     submit: 'Entrar',
@@ -26,8 +28,6 @@ export const auth = {
   resetPassword: {
     title: 'Crie uma nova senha',
     sentTo: 'Se houver uma conta, enviamos um código de 6 dígitos para',
-    newPassword: 'Nova senha',
     submit: 'Salvar e entrar',
-    done: 'Senha alterada.',
   },
 };

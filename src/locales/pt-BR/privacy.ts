@@ -10,7 +10,7 @@ export const privacy = {
         { label: 'Sua conta', text: 'Nome, e-mail, senha e idioma, para você entrar e a equipe saber quem fez o quê.' },
         {
           label: 'Sua empresa',
-          text: 'CNPJ ou CPF, razão social, nome fantasia e chave PIX, para verificar o negócio e fazer os saques. O documento de identidade vai direto ao parceiro de pagamentos, que o apaga depois da análise.',
+          text: 'CNPJ ou CPF, razão social, nome fantasia e chave Pix, para verificar o negócio e fazer os saques. O documento de identidade vai direto ao serviço de pagamentos, que o apaga depois da análise.',
         },
         {
           label: 'Vendas e pagamentos',
@@ -36,7 +36,7 @@ export const privacy = {
       title: 'Quem mais recebe',
       items: [
         {
-          label: 'Parceiro de pagamentos',
+          label: 'Serviço de pagamentos',
           text: 'O cadastro da empresa, os pagadores de boleto e o destino dos saques.',
         },
         { label: 'Serviço de e-mail', text: 'Os códigos e convites, com o endereço de quem os recebe.' },
@@ -51,10 +51,10 @@ export const privacy = {
       title: 'Por quanto tempo',
       items: [
         { label: 'Sua conta', text: 'Até você excluí-la. Cópias de segurança guardam os dados até expirarem.' },
-        { label: 'Dados passageiros', text: 'Códigos, 1 dia. Convites, até 30 dias. Alertas, 180 dias.' },
+        { label: 'Dados temporários', text: 'Códigos, 1 dia. Convites, até 30 dias. Alertas, 180 dias.' },
         {
           label: 'Registros financeiros',
-          text: 'São mantidos por obrigação legal, mesmo depois de excluir a conta ou encerrar a empresa. Seu nome de usuário sai deles; razão social, pagadores e favorecidos ficam.',
+          text: 'São mantidos por obrigação legal, mesmo depois de excluir a conta ou encerrar a empresa. Seu nome de usuário sai deles; razão social, pagadores e beneficiários ficam.',
         },
       ],
     },

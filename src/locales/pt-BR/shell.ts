@@ -47,7 +47,6 @@ export const shell = {
   },
   identity: {
     title: 'Confirme que é você',
-    password: 'Senha',
     confirm: 'Confirmar senha',
     failed: 'Não foi possível confirmar que é você. Tente de novo.',
   },

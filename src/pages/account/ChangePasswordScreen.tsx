@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { SubmitButton } from '@/components/SubmitButton';
 import { FormTextField, Screen, Text } from '@/components/ui';
+import { CURRENT_PASSWORD_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '@/constants/credentialFields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -32,7 +33,7 @@ export function ChangePasswordScreen(): ReactElement {
   const submission = useFormSubmission(form, ['password', 'newPassword'], async ({ password, newPassword }) => {
     const passwordToken = await passwordCheck.mutateAsync(password);
     await renewSession(() => changePassword.mutateAsync({ passwordToken, newPassword }));
-    showToast(t('account.changePassword.done'));
+    showToast(t('auth.passwordChanged'));
     navigation.popTo('Account');
   });
 
@@ -47,10 +48,8 @@ export function ChangePasswordScreen(): ReactElement {
         control={form.control}
         name="password"
         label={t('account.changePassword.currentPassword')}
-        icon="lock-closed-outline"
-        isPassword
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         autoFocus
-        autoComplete="current-password"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
@@ -58,11 +57,9 @@ export function ChangePasswordScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="newPassword"
-        label={t('account.changePassword.newPassword')}
+        label={t('auth.newPassword')}
         hint={t('auth.passwordHint', { length: MIN_PASSWORD_LENGTH })}
-        icon="key-outline"
-        isPassword
-        autoComplete="new-password"
+        {...NEW_PASSWORD_FIELD_PROPS}
         returnKeyType="go"
         onSubmitEditing={submission.onPress}
       />

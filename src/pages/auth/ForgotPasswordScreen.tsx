@@ -9,12 +9,12 @@ import { z } from 'zod';
 import { SubmitButton } from '@/components/SubmitButton';
 import { PageHeading } from '@/components/PageHeading';
 import { FormTextField, Screen, Text } from '@/components/ui';
+import { EMAIL_FIELD_PROPS } from '@/constants/credentialFields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOperation } from '@/hooks/useOperation';
 import type { AppRoute } from '@/navigation/types';
-
-import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
 
 const forgotPasswordSchema = z.object({ email: emailSchema });
 
@@ -25,25 +25,14 @@ export function ForgotPasswordScreen(): ReactElement {
   const language = useLanguage();
   const form = useForm({ resolver: zodResolver(forgotPasswordSchema), defaultValues: { email: params?.email ?? '' } });
 
-  const sendCode = useOperation('sendPasswordResetCode', {
-    onSuccess: (_, { email }) => navigation.navigate('ResetPassword', { email }),
-  });
-  const submit = form.handleSubmit(({ email }) => {
-    if (!sendCode.isPending) sendCode.mutate({ email, language });
+  const sendCode = useOperation('sendPasswordResetCode');
+  const submission = useFormSubmission(form, ['email'], async ({ email }) => {
+    await sendCode.mutateAsync({ email, language });
+    navigation.navigate('ResetPassword', { email });
   });
 
   return (
-    <Screen
-      background="surface"
-      footer={
-        <SubmitButton
-          label={t('auth.forgotPassword.submit')}
-          onPress={submit}
-          isLoading={sendCode.isPending}
-          error={sendCode.error}
-        />
-      }
-    >
+    <Screen background="surface" footer={<SubmitButton label={t('auth.forgotPassword.submit')} {...submission} />}>
       <PageHeading icon="key-outline" title={t('auth.forgotPassword.title')}>
         <Text tone="secondary">{t('auth.forgotPassword.subtitle')}</Text>
       </PageHeading>
@@ -54,7 +43,7 @@ export function ForgotPasswordScreen(): ReactElement {
         {...EMAIL_FIELD_PROPS}
         autoFocus
         returnKeyType="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onPress}
       />
     </Screen>
   );

@@ -9,13 +9,13 @@ import { z } from 'zod';
 import { SubmitButton } from '@/components/SubmitButton';
 import { PageHeading } from '@/components/PageHeading';
 import { FormTextField, Screen, Text, TextLink } from '@/components/ui';
+import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '@/constants/credentialFields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppServices } from '@/hooks/useAppServices';
 import { ignoreRecentCodeError } from '@/lib/emailCodeErrors';
 import { hasErrorCode } from '@/lib/hasErrorCode';
 import { registerWithPassword } from '@/services/auth';
 
-import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
 import { useSendSignInCode } from './hooks/useSendSignInCode';
 
 const registerSchema = z.object({ name: nameSchema, email: emailSchema, password: passwordSchema });
@@ -37,6 +37,7 @@ export function RegisterScreen(): ReactElement {
       if (hasErrorCode(error, 'emailInUse')) form.setError('email', { message: 'emailInUse' }, { shouldFocus: true });
     },
   });
+  const isEmailInUse = hasErrorCode(registration.error, 'emailInUse');
   const submit = form.handleSubmit((values) => {
     if (!registration.isPending) registration.mutate(values);
   });
@@ -49,7 +50,7 @@ export function RegisterScreen(): ReactElement {
           label={t('common.actions.continue')}
           onPress={submit}
           isLoading={registration.isPending}
-          error={hasErrorCode(registration.error, 'emailInUse') ? null : registration.error}
+          error={isEmailInUse ? null : registration.error}
         />
       }
     >
@@ -76,14 +77,19 @@ export function RegisterScreen(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
+      {isEmailInUse && (
+        <TextLink
+          className="self-start"
+          label={t('auth.signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="password"
         label={t('auth.password')}
         hint={t('auth.passwordHint', { length: MIN_PASSWORD_LENGTH })}
-        icon="lock-closed-outline"
-        isPassword
-        autoComplete="new-password"
+        {...NEW_PASSWORD_FIELD_PROPS}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />

@@ -12,6 +12,7 @@ import { PageHeading } from '@/components/PageHeading';
 import { ResendCodeLink } from '@/components/ResendCodeLink';
 import { SubmitButton } from '@/components/SubmitButton';
 import { CodeInput, FormTextField, Screen, useFieldErrorMessage } from '@/components/ui';
+import { NEW_PASSWORD_FIELD_PROPS } from '@/constants/credentialFields';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOperation } from '@/hooks/useOperation';
 import { isCodeRefusal } from '@/lib/emailCodeErrors';
@@ -48,7 +49,7 @@ export function ResetPasswordScreen(): ReactElement {
   const submission = useMutation({
     mutationFn: (values: z.output<typeof resetPasswordSchema>) =>
       signIn(() => resetPassword.mutateAsync({ ...values, email, language })),
-    onSuccess: () => showToast(t('auth.resetPassword.done')),
+    onSuccess: () => showToast(t('auth.passwordChanged')),
   });
   const submit = form.handleSubmit((values) => {
     if (!submission.isPending) submission.mutate(values);
@@ -80,11 +81,9 @@ export function ResetPasswordScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="newPassword"
-        label={t('auth.resetPassword.newPassword')}
+        label={t('auth.newPassword')}
         hint={t('auth.passwordHint', { length: MIN_PASSWORD_LENGTH })}
-        icon="lock-closed-outline"
-        isPassword
-        autoComplete="new-password"
+        {...NEW_PASSWORD_FIELD_PROPS}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { emailSchema } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,12 +8,13 @@ import { z } from 'zod';
 
 import { SubmitButton } from '@/components/SubmitButton';
 import { Button, FormTextField, Logo, Screen, Text, TextLink } from '@/components/ui';
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from '@/constants/credentialFields';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppServices } from '@/hooks/useAppServices';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { ignoreRecentCodeError } from '@/lib/emailCodeErrors';
-import { signInWithPassword, type Credentials } from '@/services/auth';
+import { signInWithPassword } from '@/services/auth';
 
-import { EMAIL_FIELD_PROPS } from './components/emailFieldProps';
 import { useSendSignInCode } from './hooks/useSendSignInCode';
 
 const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'required') });
@@ -26,15 +26,10 @@ export function SignInScreen(): ReactElement {
   const sendSignInCode = useSendSignInCode();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: '', password: '' } });
 
-  const signIn = useMutation({
-    async mutationFn(credentials: Credentials) {
-      await signInWithPassword(services, credentials);
-      await sendSignInCode().catch(ignoreRecentCodeError);
-    },
-    onSuccess: (_, { email }) => navigation.navigate('EmailCode', { email }),
-  });
-  const submit = form.handleSubmit((credentials) => {
-    if (!signIn.isPending) signIn.mutate(credentials);
+  const submission = useFormSubmission(form, [], async (credentials) => {
+    await signInWithPassword(services, credentials);
+    await sendSignInCode().catch(ignoreRecentCodeError);
+    navigation.navigate('EmailCode', { email: credentials.email });
   });
 
   return (
@@ -43,17 +38,12 @@ export function SignInScreen(): ReactElement {
       background="surface"
       footer={
         <>
-          <SubmitButton
-            label={t('auth.signIn.submit')}
-            onPress={submit}
-            isLoading={signIn.isPending}
-            error={signIn.error}
-          />
+          <SubmitButton label={t('auth.signIn.submit')} {...submission} />
           <Button
             variant="secondary"
             label={t('auth.signIn.register')}
             onPress={() => navigation.navigate('Register')}
-            isDisabled={signIn.isPending}
+            isDisabled={submission.isLoading}
           />
         </>
       }
@@ -80,11 +70,9 @@ export function SignInScreen(): ReactElement {
         control={form.control}
         name="password"
         label={t('auth.password')}
-        icon="lock-closed-outline"
-        isPassword
-        autoComplete="current-password"
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         returnKeyType="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submission.onPress}
       />
       <TextLink
         className="self-end"

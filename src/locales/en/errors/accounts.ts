@@ -5,7 +5,7 @@ export const accountsErrors: typeof ptBR = {
   passwordTooLong: 'The password can have up to 128 characters.',
   invalidCredentials: 'Wrong e-mail or password. Check them and try again.',
   wrongPassword: 'Wrong password. Check it and try again.',
-  emailInUse: 'This e-mail already has an account. Sign in with your password, or tap “Forgot password”.',
+  emailInUse: 'This e-mail already has an account. Enter its password, or tap “Forgot password”.',
   tooManyAttempts: 'Too many tries in a row. Wait a few minutes and try again.',
   invalidCode: 'Wrong code. Check the 6 digits in the latest e-mail.',
   codeExpired: 'This code has expired or was already used. Ask for a new one.',

@@ -3,7 +3,7 @@ export const accountsErrors = {
   passwordTooLong: 'A senha pode ter até 128 caracteres.',
   invalidCredentials: 'E-mail ou senha incorretos. Confira e tente de novo.',
   wrongPassword: 'Senha incorreta. Confira e tente de novo.',
-  emailInUse: 'Este e-mail já tem conta. Entre com sua senha ou toque em “Esqueci minha senha”.',
+  emailInUse: 'Este e-mail já tem conta. Digite a senha dela ou toque em “Esqueci minha senha”.',
   tooManyAttempts: 'Muitas tentativas seguidas. Espere alguns minutos e tente de novo.',
   invalidCode: 'Código incorreto. Confira os 6 dígitos do e-mail mais recente.',
   codeExpired: 'Este código venceu ou já foi usado. Peça um novo.',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, TextField } from '@/components/ui';
 import { WriteButton } from '@/components/WriteButton';
+import { CURRENT_PASSWORD_FIELD_PROPS } from '@/constants/credentialFields';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePasswordCheck } from '@/hooks/usePasswordCheck';
@@ -65,11 +66,9 @@ function ConfirmationSheet({
       onConfirm={() => submission.mutate()}
     >
       <TextField
-        label={t('shell.identity.password')}
-        icon="lock-closed-outline"
-        isPassword
+        label={t('auth.password')}
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         autoFocus
-        autoComplete="current-password"
         returnKeyType="done"
         value={password}
         onChangeText={setPassword}

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/Avatar';
 import { NameSheet } from '@/components/NameSheet';
-import { Button, Card, IconCircle, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useSession } from '@/hooks/useSession';
 import { getUserDocument } from '@/services/membership';
@@ -16,7 +17,7 @@ export function ProfileCard(): ReactElement {
 
   return (
     <Card className="items-center gap-3">
-      <IconCircle icon="person-outline" size="large" />
+      <Avatar name={user.name} isLarge />
       <View className="max-w-full gap-0.5">
         <Text variant="heading" className="text-center">
           {user.name}
@@ -34,7 +35,7 @@ export function ProfileCard(): ReactElement {
       {isEditingName && (
         <NameSheet
           title={t('account.profile.editName')}
-          label={t('account.profile.name')}
+          label={t('auth.register.name')}
           hint={t('account.profile.nameHint')}
           initialName={user.name}
           successMessage={t('account.profile.nameSaved')}

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/ui';
 import { useDateFormat } from '@/hooks/useDateFormat';
-
-import { MemberAvatar } from './MemberAvatar';
 
 export function MemberHeading({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +13,7 @@ export function MemberHeading({ member }: { member: Member }): ReactElement {
 
   return (
     <View className="flex-row items-center gap-3.5 pb-1">
-      <MemberAvatar name={member.name} isLarge />
+      <Avatar name={member.name} isLarge />
       <View className="flex-1 gap-0.5">
         <Text role="heading" variant="heading">
           {member.name}

@@ -2,13 +2,13 @@ import type { Member } from '@vintem/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSession } from '@/hooks/useSession';
 import { joinTextParts } from '@/lib/saleText';
 
 import { useAccessText } from '../hooks/useAccessText';
-import { MemberAvatar } from './MemberAvatar';
 
 export function MemberRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
 
   return (
     <ListRow
-      leading={<MemberAvatar name={member.name} />}
+      leading={<Avatar name={member.name} />}
       title={member.id === user.id ? t('members.self', { name: member.name }) : member.name}
       subtitle={joinTextParts([roleName, unitNames])}
       hasChevron

@@ -2,11 +2,11 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { getInitials } from '@/lib/getInitials';
 
-import { getInitials } from '../getInitials';
+import { Text } from './ui';
 
-export function MemberAvatar({ name, isLarge = false }: { name: string; isLarge?: boolean }): ReactElement {
+export function Avatar({ name, isLarge = false }: { name: string; isLarge?: boolean }): ReactElement {
   return (
     <View
       aria-hidden
