@@ -57,7 +57,7 @@ describe('receivables', () => {
 
   async function exportSettledInstallments(app: RunningApp) {
     await pressButton('Export receivables');
-    const { text } = await exportFile(app, /^Settled.*reached your balance/);
+    const { text } = await exportFile(app, /Settled.*reached your balance/);
     return parseCsv(text).map((row) => `${row.Installment}: ${row.Net}`);
   }
 
@@ -79,7 +79,7 @@ describe('receivables', () => {
     await openReceivables();
 
     await pressButton('Export receivables');
-    await pressButton(/^Withheld/);
+    await pressButton(/Withheld/);
 
     expect(await screen.findByText('There is nothing to export with this choice.')).toBeOnTheScreen();
   });

@@ -125,7 +125,9 @@ test('shows a charge as expired on time, before the job runs', async () => {
 
 test('charges a refused sale by PIX in the unit of that sale', async () => {
   const shop = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins'] });
-  const { saleId } = await shop.sendSale({ method: 'debit', deviceSerial: 'UNKNOWN1', unitId: shop.unitIds[1] });
+  const { deviceId, serial } = await shop.addDevice({ unitId: shop.unitIds[1] });
+  await shop.owner.call('setDeviceBlocked', { deviceId, isBlocked: true });
+  const { saleId } = await shop.sendSale({ method: 'debit', deviceSerial: serial });
   await renderApp({ user: shop.owner, url: `vintem://sales/${saleId}` });
 
   await pressButton('Charge by PIX');
