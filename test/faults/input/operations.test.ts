@@ -28,8 +28,10 @@ async function sendCall(context: ServerContext, name: OperationName, caller: Cal
 }
 
 test.each(operationNames)('%s refuses bad input with a client error and writes nothing', async (operation) => {
-  // An accepted mutation can sign its caller out.
-  const { caller } = operations[operation].access === 'user' ? await createTestUser(server) : company.owner;
+  // An accepted mutation can sign its caller out, or issue a code whose wrong attempts are then counted.
+  const { caller } = ['password', 'user'].includes(operations[operation].access)
+    ? await createTestUser(server)
+    : company.owner;
   const buildRequest = (): unknown => buildValidRequests(fixture)[operation];
   expect(operations[operation].request.safeParse(buildRequest()).error).toBeUndefined();
 
