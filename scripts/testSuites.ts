@@ -9,6 +9,7 @@ import { PORTS, PROJECT_ID } from '../dev/stack/settings';
 import { startBackend } from '../dev/stack/startBackend';
 import { clearFirestore } from '../test/support/clearFirestore';
 import { INDEX_USAGE_DIRECTORY, saveIndexUsage } from '../test/support/indexUsage';
+import { warmUpFunctions } from '../test/support/warmUpFunctions';
 
 type Suite = (runnerArguments: string[], onStop: OnStop) => Promise<boolean>;
 
@@ -60,6 +61,7 @@ export async function runSuites([suiteName, ...runnerArguments]: string[], onSto
     await rm(INDEX_USAGE_DIRECTORY, { recursive: true, force: true });
   }
   await startBackend({}, onStop);
+  await warmUpFunctions();
 
   const failedNames: string[] = [];
   for (const [name, runSuite] of suites) {
