@@ -77,7 +77,7 @@ test('each status explains itself, with long names and large amounts', async ({
   for (const [state, amount, expectedText] of [
     ['refused', '42,90', t('sales.refusalReasons.deviceUnregistered')],
     ['pending', '50,00', t('sales.actions.openCharge')],
-    ['refund-in-progress', '64,50', t('sales.notices.refundInProgress')],
+    ['refund-in-progress', '64,50', t('sales.installments.titleWithheld')],
     ['large', '1.000.000,00', t('sales.installments.title')],
   ]) {
     await page.getByRole('button', { name: amount }).click();
