@@ -91,6 +91,13 @@ export interface FeeRule {
   installments: number;
   rateBp: number;
   fixedCents: number;
+  /** What the rule was before its latest changes, oldest first. Absent until it first changes. */
+  formerTerms?: { rateBp: number; fixedCents: number; endedAt: string }[];
+}
+
+/** A sale's event can arrive after a fee change that the sale preceded. */
+export function getFeeTermsAt(rule: FeeRule, instant: Date): Pick<FeeRule, 'rateBp' | 'fixedCents'> {
+  return rule.formerTerms?.find((terms) => instant.getTime() < Date.parse(terms.endedAt)) ?? rule;
 }
 
 export function getFeeRuleId(rule: Pick<FeeRule, 'method' | 'installments'>): string {

@@ -7,6 +7,9 @@ import type { ProviderEvent } from '../provider/events';
 import { advanceCursor, type EventCursor } from './eventCursor';
 import type { MerchantContext } from './runMerchantEvent';
 
+// Every sale reads its rule, so the rule's history stays small.
+const MAX_FORMER_TERMS = 50;
+
 /**
  * Stores each rule of `event` that no later event has set, and returns the new cursors, or null if there is no such
  * rule. A rule that the event omits stays, because a sale without its rule cannot be booked.
@@ -28,8 +31,10 @@ export async function writeFeeRules(
     const { method, installments, rateBp, fixedCents } = rule;
     const stored = storedRules.get(id);
     if (stored?.rateBp === rateBp && stored.fixedCents === fixedCents) continue;
-    write.set(feeRules.doc(id), { id, ...rule });
     const previous = stored ? { rateBp: stored.rateBp, fixedCents: stored.fixedCents } : null;
+    const endedTerms = previous ? [{ ...previous, endedAt: new Date(event.occurredAt).toISOString() }] : [];
+    const formerTerms = [...(stored?.formerTerms ?? []), ...endedTerms].slice(-MAX_FORMER_TERMS);
+    write.set(feeRules.doc(id), { id, ...rule, ...(previous && { formerTerms }) });
     changes.push({ method, installments, previous, current: { rateBp, fixedCents } });
   }
 

@@ -12,7 +12,8 @@ export interface Payment extends SaleTerms {
 export function changeFees(state: ModelState, fees: Fee[], changedAtMs: number): string[] {
   for (const fee of fees) {
     const key = `${fee.method} ${fee.installments}`;
-    if (changedAtMs > (state.fees[key]?.changedAtMs ?? -1)) state.fees[key] = { ...fee, changedAtMs };
+    const history = state.fees[key] ?? [];
+    if (changedAtMs > (history.at(-1)?.changedAtMs ?? -1)) state.fees[key] = [...history, { ...fee, changedAtMs }];
   }
   return ['accepted'];
 }
@@ -107,7 +108,7 @@ function addSale(state: ModelState, key: string, terms: SaleTerms, status: Model
 
 function approveSale(state: ModelState, sale: ModelSale, installmentCount: number, approvedAtMs: number): void {
   const approvalDate = getDate(approvedAtMs);
-  const feeCents = getFeeCents(state, sale, installmentCount);
+  const feeCents = getFeeCents(state, sale, installmentCount, approvedAtMs);
   const getShareCents = (totalCents: number, index: number): number =>
     Math.floor(totalCents / installmentCount) + (index === 0 ? totalCents % installmentCount : 0);
 
@@ -121,8 +122,14 @@ function approveSale(state: ModelState, sale: ModelSale, installmentCount: numbe
   }));
 }
 
-function getFeeCents(state: ModelState, { method, grossCents }: SaleTerms, installmentCount: number): number {
-  const fee = state.fees[`${method} ${installmentCount}`];
+function getFeeCents(
+  state: ModelState,
+  { method, grossCents }: SaleTerms,
+  installmentCount: number,
+  atMs = Infinity,
+): number {
+  const history = state.fees[`${method} ${installmentCount}`] ?? [];
+  const fee = history.findLast(({ changedAtMs }) => changedAtMs <= atMs) ?? history[0];
   if (!fee) throw new RangeError(`state.fees has no rule for ${method} in ${installmentCount} installments`);
   const rateCents = Number((BigInt(grossCents) * BigInt(fee.rateBp) + 5_000n) / 10_000n);
   return Math.min(grossCents, rateCents + fee.fixedCents);

@@ -40,7 +40,7 @@ export interface ModelPayout {
 export interface ModelState {
   unitIds: string[];
   firstDueDays: number;
-  fees: Record<string, Fee & { changedAtMs: number }>;
+  fees: Record<string, (Fee & { changedAtMs: number })[]>;
   sales: Record<string, ModelSale>;
   payouts: Record<string, ModelPayout>;
   /** The installments that each running settlement has found due. */

@@ -159,6 +159,17 @@ test('keeps the fee of a past sale after a fee change', async () => {
   expect((await company.get('saleFees', laterSale.saleId)).feeCents).toBe(500);
 });
 
+test('charges the former fee on a sale whose event arrives after a fee change', async () => {
+  const occurredAt = server.clock.getNow().toISOString();
+  server.clock.advance(1000);
+  const feeRules = STANDARD_FEE_RULES.map((rule) => ({ ...rule, rateBp: 500 }));
+  await company.applyEvent({ type: 'merchant.feesChanged', feeRules });
+
+  const { saleId } = await company.sendSale({ occurredAt });
+
+  expect((await company.get('saleFees', saleId)).feeCents).toBe(99);
+});
+
 test('defers a sale until its fee rule exists', async () => {
   company = await createTestCompany(server, { status: 'pending' });
   const event = { type: 'sale.approved', providerRef: 'early', method: 'pix', grossCents: 10_000 } as const;
