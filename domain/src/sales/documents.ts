@@ -96,8 +96,10 @@ export interface FeeRule {
 }
 
 /** A sale's event can arrive after a fee change that the sale preceded. */
-export function getFeeTermsAt(rule: FeeRule, instant: Date): Pick<FeeRule, 'rateBp' | 'fixedCents'> {
-  return rule.formerTerms?.find((terms) => instant.getTime() < Date.parse(terms.endedAt)) ?? rule;
+export function getFeeRuleAt(rule: FeeRule, instant: Date): FeeRule {
+  const { rateBp, fixedCents } =
+    rule.formerTerms?.find((terms) => instant.getTime() < Date.parse(terms.endedAt)) ?? rule;
+  return { ...rule, rateBp, fixedCents };
 }
 
 export function getFeeRuleId(rule: Pick<FeeRule, 'method' | 'installments'>): string {

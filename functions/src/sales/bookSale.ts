@@ -1,6 +1,6 @@
 import {
   buildFeeQuote,
-  getFeeTermsAt,
+  getFeeRuleAt,
   getSaoPauloDate,
   type Company,
   type FeeRule,
@@ -29,7 +29,7 @@ interface Approval {
 /** Writes a newly approved sale with its fee, receivables, entries, summaries and webhooks. It reads nothing. */
 export function bookSale(write: AtomicWrite, context: ServerContext, company: Company, approval: Approval): void {
   const { saleSnapshot, approvedAt } = approval;
-  const feeRule = getFeeTermsAt(approval.feeRule, approvedAt);
+  const feeRule = getFeeRuleAt(approval.feeRule, approvedAt);
   const { id, companyId, unitId, deviceId, method, installments, grossCents } = approval.sale;
   const { settlementPlan } = company;
   const approvalDate = getSaoPauloDate(approvedAt);
