@@ -107,7 +107,9 @@ test('a new company starts empty, then meets large and negative amounts', async 
   await company.owner.call('requestWithdrawal', withdrawal);
   await company.applyEvent({ type: 'sale.chargeback', providerRef, disputeId: randomUUID() });
   await pressButton(page, t('reports.balance.availableNow'));
-  await expect(page.getByText(t('home.balance.negativeMessage', { amount: 'R$ 2.000,00' }))).toBeVisible();
+  await expect(
+    page.getByRole('alert').getByText(t('home.balance.negativeMessage', { amount: 'R$ 2.000,00' })),
+  ).toBeVisible();
   await capture('reports-balance-negative');
 });
 
