@@ -14,4 +14,4 @@ test('11. Empty reports', async () => {
   await pressButton('Reports');
 
   expect(await screen.findByText('No sales in this period')).toBeOnTheScreen();
-}, 90_000);
+});

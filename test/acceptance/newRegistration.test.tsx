@@ -9,34 +9,29 @@ import { setUpAppTests } from '../app/setUpAppTests';
 import { getInboxCode } from '../support/inbox';
 
 const { getServer } = setUpAppTests();
-const TEST_TIMEOUT_MS = 90_000;
 
-test(
-  '1. New registration',
-  async () => {
-    const email = `${randomUUID()}@example.com`;
-    const app = await renderApp();
-    await pressButton('Create account');
-    await fillField('Your name', 'Dora Reis');
-    await fillField('E-mail', email);
-    await fillField('Password', 'a-long-password');
-    await pressButton('Continue');
-    await screen.findByLabelText('6-digit code');
-    await fillField('6-digit code', await getInboxCode(email));
+test('1. New registration', async () => {
+  const email = `${randomUUID()}@example.com`;
+  const app = await renderApp();
+  await pressButton('Create account');
+  await fillField('Your name', 'Dora Reis');
+  await fillField('E-mail', email);
+  await fillField('Password', 'a-long-password');
+  await pressButton('Continue');
+  await screen.findByLabelText('6-digit code');
+  await fillField('6-digit code', await getInboxCode(email));
 
-    await answerQuestions(generateCnpj());
-    await takePhoto();
-    await pressButton('Submit registration');
+  await answerQuestions(generateCnpj());
+  await takePhoto();
+  await pressButton('Submit registration');
 
-    expect(await screen.findByText("Today's sales")).toBeOnTheScreen();
-    expect(screen.getByText(VERIFICATION_BANNER)).toBeOnTheScreen();
-    const { firestore } = getServer().context;
-    const user = await firestore.doc(`users/${app.backend.auth.currentUser?.uid}`).get();
-    const company = await firestore.doc(`companies/${user.get('companyIds')[0]}`).get();
-    expect(company.data()).toMatchObject({ status: 'pending', tradeName: 'Padaria Aurora' });
+  expect(await screen.findByText("Today's sales")).toBeOnTheScreen();
+  expect(screen.getByText(VERIFICATION_BANNER)).toBeOnTheScreen();
+  const { firestore } = getServer().context;
+  const user = await firestore.doc(`users/${app.backend.auth.currentUser?.uid}`).get();
+  const company = await firestore.doc(`companies/${user.get('companyIds')[0]}`).get();
+  expect(company.data()).toMatchObject({ status: 'pending', tradeName: 'Padaria Aurora' });
 
-    await pressButton(VERIFICATION_BANNER);
-    expect(await screen.findByText('Pending')).toBeOnTheScreen();
-  },
-  TEST_TIMEOUT_MS,
-);
+  await pressButton(VERIFICATION_BANNER);
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});

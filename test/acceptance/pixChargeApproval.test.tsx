@@ -33,4 +33,4 @@ test('4. PIX charge approval', async () => {
   );
   expect(await company.get('sales', id)).toMatchObject({ status: 'approved', grossCents: 5000 });
   expect(await company.verifyLedger()).toEqual([]);
-}, 90_000);
+});

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButtons } from '../app/interactions';
-import { createFundedCompany, PAYOUT_TEST_TIMEOUT_MS } from '../app/payoutActions';
+import { createFundedCompany } from '../app/payoutActions';
 import { renderApp } from '../app/renderApp';
 import { setUpAppTests } from '../app/setUpAppTests';
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(PAYOUT_TEST_TIMEOUT_MS);
 
 test('5. Withdrawal over balance', async () => {
   const company = await createFundedCompany(getServer());

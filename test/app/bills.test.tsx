@@ -2,13 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildBill } from '../support/buildBill';
 import { fillField, pressButton, pressButtons } from './interactions';
-import { CONFIRM, createFundedCompany, interceptRequest, listSentCents, PAYOUT_TEST_TIMEOUT_MS } from './payoutActions';
+import { CONFIRM, createFundedCompany, interceptRequest, listSentCents } from './payoutActions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 import { createTestPlatform, type TestPhoneState } from './testPlatform';
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(PAYOUT_TEST_TIMEOUT_MS);
 
 async function openPayBill(phoneState: Partial<TestPhoneState> = {}) {
   const company = await createFundedCompany(getServer());

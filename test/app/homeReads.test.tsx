@@ -31,4 +31,4 @@ test('reads at most 40 documents for Home and 100 for the sales list, with 3 uni
   // The day has more sales than the first page, so this total comes from the summaries.
   await screen.findByText('66 approved · R$ 6.600,00');
   expect(takeReadCount()).toBeLessThanOrEqual(100);
-}, 60_000);
+});

@@ -14,7 +14,6 @@ import { setUpAppTests } from './setUpAppTests';
 import { createTestPlatform } from './testPlatform';
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(60_000);
 
 const PICKED_IMAGE = { name: 'rg.png', mimeType: 'image/png', sizeBytes: 2_000_000 };
 

@@ -3,7 +3,6 @@ import type { OperationName } from '@vintem/domain';
 import type { LocalServer } from '../support/LocalServer';
 import { createTestCompany, type TestCompany } from '../support/TestCompany';
 
-export const PAYOUT_TEST_TIMEOUT_MS = 120_000;
 export const CONFIRM = 'Confirm with biometrics';
 
 /** Has R$ 100,00 available. */

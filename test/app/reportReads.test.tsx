@@ -53,4 +53,4 @@ test('reads at most 180 documents for 30 days and 72 for 12 months, with 3 units
   await screen.findByText('from R$ 36,00 to R$ 36,00');
   expect(screen.getByText('Changed to the last 12 months, to show each month')).toBeOnTheScreen();
   expect(takeReadCount()).toBe(72);
-}, 120_000);
+});

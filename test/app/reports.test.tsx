@@ -10,11 +10,9 @@ import { chooseFilter, pressButton, pressButtons, pressControl } from './interac
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
-const TIMEOUT_MS = 90_000;
 const DAY_MS = 86_400_000;
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(TIMEOUT_MS);
 
 /** R$ 100,00 today and R$ 25,00 six days ago, both by PIX. */
 async function openReports() {

@@ -108,7 +108,7 @@ test('searches for a member who has the most units allowed', async () => {
   await searchSales('4821');
 
   await waitForAmounts(['R$ 4.821,00', 'R$ 10,00']);
-}, 60_000);
+});
 
 test('shows a charge as expired on time, before the job runs', async () => {
   const { owner, unitId } = await createTestCompany(getServer());

@@ -10,7 +10,6 @@ import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(60_000);
 
 describe('More', () => {
   test("counts a manager's bills that are due tomorrow, and hides the team", async () => {

@@ -6,13 +6,12 @@ import { buildBill } from '../support/buildBill';
 import { getInboxCode } from '../support/inbox';
 import { createTestCompany } from '../support/TestCompany';
 import { chooseFilter, fillField, pressButton, pressButtons, pressControl } from './interactions';
-import { CONFIRM, createFundedCompany, listSentCents, PAYOUT_TEST_TIMEOUT_MS } from './payoutActions';
+import { CONFIRM, createFundedCompany, listSentCents } from './payoutActions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 import { createTestPlatform } from './testPlatform';
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(PAYOUT_TEST_TIMEOUT_MS);
 
 const url = 'vintem://withdraw';
 

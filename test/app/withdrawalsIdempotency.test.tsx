@@ -1,12 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, pressButtons } from './interactions';
-import { CONFIRM, createFundedCompany, interceptRequest, listSentCents, PAYOUT_TEST_TIMEOUT_MS } from './payoutActions';
+import { CONFIRM, createFundedCompany, interceptRequest, listSentCents } from './payoutActions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
 const { getServer } = setUpAppTests();
-jest.setTimeout(PAYOUT_TEST_TIMEOUT_MS);
 
 const RECOVERED = /the request you had already sent/;
 const WITHDRAW_40 = ['4', '0', '00', 'Continue', CONFIRM];
