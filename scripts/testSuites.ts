@@ -1,19 +1,15 @@
 import { rm } from 'node:fs/promises';
-import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
-import { EXPO_ENVIRONMENT, runCommand } from '../dev/stack/childProcess';
-import { listenOnLoopback } from '../dev/stack/listenOnLoopback';
+import { runCommand } from '../dev/stack/childProcess';
 import { findChromium, SetupError } from '../dev/stack/prerequisites';
 import type { OnStop } from '../dev/stack/runScript';
-import { PORTS, PROJECT_ID } from '../dev/stack/settings';
+import { LOOPBACK, PROJECT_ID } from '../dev/stack/settings';
 import { startBackend } from '../dev/stack/startBackend';
+import { startMetro } from '../dev/stack/startMetro';
 import { clearFirestore } from '../test/support/clearFirestore';
 import { INDEX_USAGE_DIRECTORY, saveIndexUsage } from '../test/support/indexUsage';
 import { warmUpFunctions } from '../test/support/warmUpFunctions';
 
 type Suite = (runnerArguments: string[], onStop: OnStop) => Promise<boolean>;
-
-const PREVIEW_DIRECTORY = 'dev/dist';
 
 function createSuite(...command: [string, ...string[]]): Suite {
   return (runnerArguments, onStop) => runCommand([...command, ...runnerArguments], onStop);
@@ -21,13 +17,7 @@ function createSuite(...command: [string, ...string[]]): Suite {
 
 function createBrowserSuite(...options: string[]): Suite {
   return async (runnerArguments, onStop) => {
-    // A development bundle, because only that one prints React's warnings, which fail a test.
-    const exportOptions = { cwd: 'dev', environment: EXPO_ENVIRONMENT };
-    if (!(await runCommand(['expo', 'export', '--platform', 'web', '--dev'], onStop, exportOptions))) return false;
-    const preview = new Hono()
-      .use(serveStatic({ root: PREVIEW_DIRECTORY }))
-      .use(serveStatic({ root: PREVIEW_DIRECTORY, path: 'index.html' }));
-    onStop((await listenOnLoopback(preview, PORTS.metro)).close);
+    await startMetro(LOOPBACK, onStop);
     return runCommand(['playwright', 'test', ...options, ...runnerArguments], onStop);
   };
 }

@@ -5,11 +5,11 @@ import { startSharedServer } from '../../test/support/startSharedServer';
 import { startConsole } from '../console/startConsole';
 import { LOGINS } from '../seed/logins';
 import { seedBakery } from '../seed/seedBakery';
-import { EXPO_ENVIRONMENT, startService } from './childProcess';
 import { exposeOnLan } from './exposeOnLan';
 import type { OnStop } from './runScript';
 import { FUNCTIONS_URL, getLocalUrl, LOOPBACK, PORTS } from './settings';
 import { startBackend } from './startBackend';
+import { startMetro } from './startMetro';
 import { startScheduler } from './startScheduler';
 import { startWebhookReceiver } from './startWebhookReceiver';
 import { watchFunctions } from './watchFunctions';
@@ -24,25 +24,7 @@ export async function startDevelopmentStack({ isOnLan }: { isOnLan: boolean }, o
   onStop((await startWebhookReceiver((event) => console.log(`Webhook received: ${JSON.stringify(event)}`))).close);
 
   const host = isOnLan ? exposeOnLan(onStop) : LOOPBACK;
-  const expoStart = startService(
-    {
-      name: 'expo',
-      command: [
-        'node_modules/.bin/expo',
-        'start',
-        'dev',
-        '--dev-client',
-        '--port',
-        String(PORTS.metro),
-        isOnLan ? '--lan' : '--localhost',
-      ],
-      // With CI set, Metro does not watch files.
-      environment: { ...EXPO_ENVIRONMENT, CI: undefined, EXPO_PUBLIC_EMULATOR_HOST: host },
-      readyPattern: /Waiting on/,
-      echoPattern: /Bundled|Bundling failed|Unable to resolve|ERROR/,
-    },
-    onStop,
-  );
+  const metroStart = startMetro(host, onStop);
 
   const server = await startSharedServer();
   onStop(server.stop);
@@ -54,7 +36,7 @@ export async function startDevelopmentStack({ isOnLan }: { isOnLan: boolean }, o
   const context = { ...server.context, mailer: createSmtpMailer(server.context.config), logger: createLogger('dev') };
   startScheduler({ ...context, logger: { ...context.logger, info: () => {} } }, server.provider, onStop);
   await startConsole(context, server.provider, onStop);
-  await expoStart;
+  await metroStart;
   printAddresses(host);
 }
 
