@@ -8,6 +8,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/globalSetup.ts',
   outputDir: 'test-results/browser',
   workers: 2,
+  // The Firestore emulator can drop a change when a write meets a listener that is opening. A retried test shows as flaky.
+  retries: 1,
   timeout: 240_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

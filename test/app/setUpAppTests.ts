@@ -13,6 +13,8 @@ const MAX_FILE_DURATION_MS = 300_000;
 export function setUpAppTests(): { getServer: () => LocalServer } {
   let server: LocalServer;
 
+  // The Firestore emulator can drop a change, or corrupt its stream, when a write meets a listener that is opening.
+  jest.retryTimes(1, { logErrorsBeforeRetry: true });
   configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
   beforeAll(() => waitForTimeLeftInDay(MAX_FILE_DURATION_MS), MAX_FILE_DURATION_MS + WAIT_TIMEOUT_MS);
   beforeAll(async () => {

@@ -142,7 +142,7 @@ function createTestCamera(
   return { camera, scanText };
 }
 
-/** In-memory adapters for tests of the whole app. The default language is English, as in the specification. */
+/** In-memory adapters for tests of the whole app. The default language is English. */
 export function createTestPlatform(initialState: Partial<TestPhoneState> = {}): TestPlatform {
   const state: TestPhoneState = {
     language: 'en',
