@@ -19,6 +19,6 @@ test('renders no element for an absent code or footnote', async () => {
 
 test('separates the blocks of the text part with blank lines', () => {
   expect(renderEmailText({ ...CONTENT, code: '123456' })).toBe(
-    'Heading\n\nOne\n\nTwo\n\n123456\n\nVintém · Your sales and settlements in one place.',
+    'Heading\n\nOne\n\nTwo\n\n123456\n\nVintém · Every cent of your sales, in plain sight.',
   );
 });

@@ -12,8 +12,8 @@ export interface EmailContent {
 
 const BRAND_NAME = 'Vintém';
 const TAGLINES: Record<Language, string> = {
-  'pt-BR': 'Suas vendas e seus recebimentos em um só lugar.',
-  en: 'Your sales and settlements in one place.',
+  'pt-BR': 'Cada centavo das suas vendas, às claras.',
+  en: 'Every cent of your sales, in plain sight.',
 };
 
 // Mail clients drop style sheets and web fonts, so the layout is a table with inline styles.

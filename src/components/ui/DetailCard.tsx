@@ -3,8 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
-import { useIsLargeText } from './layout';
+import { useIsCompactWidth, useIsLargeText } from './layout';
 import { Text, TextSlot } from './Text';
+
+const LONG_WORD = /\S{19}/;
 
 export function DetailCard({ children }: { children: ReactNode }): ReactElement {
   return <Card className="gap-2.5">{children}</Card>;
@@ -20,8 +22,10 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, variant = 'default' }: DetailRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  // Beside its label on the smallest phones, a PIX key or an address would break mid-word.
+  const isCramped = useIsCompactWidth() && typeof value === 'string' && LONG_WORD.test(value);
 
-  if (variant === 'stacked' || isLargeText) {
+  if (variant === 'stacked' || isLargeText || isCramped) {
     return (
       <View className="items-start gap-0.5">
         <Text variant="caption" tone="secondary">

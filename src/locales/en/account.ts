@@ -9,7 +9,7 @@ export const account: typeof ptBR = {
     unlock: 'Unlock',
     unlockWith: { biometrics: 'Unlock with biometrics', passcode: 'Unlock with PIN' },
     usePassword: 'Use account password',
-    offlineHint: 'To unlock without internet, turn on a PIN or biometrics in your phone’s settings.',
+    offlineHint: "To unlock without internet, turn on a PIN or biometrics in your phone's settings.",
   },
   profile: {
     editName: 'Edit name',

@@ -24,7 +24,7 @@ export const auth: typeof ptBR = {
   },
   forgotPassword: {
     title: 'Forgot your password?',
-    subtitle: 'Enter your account’s e-mail. We will send a code so you can create a new one.',
+    subtitle: "Enter your account's e-mail. We will send a code so you can create a new one.",
     submit: 'Send code',
   },
   resetPassword: {

@@ -36,7 +36,7 @@ export const charges: typeof ptBR = {
     qrCode: 'PIX QR code',
     code: 'PIX copy-and-paste code',
     countdown: 'Waiting for payment · {{time}}',
-    hint: 'This screen tells you when the PIX arrives.\nNo need to check the customer’s receipt.',
+    hint: "This screen tells you when the PIX arrives.\nNo need to check the customer's receipt.",
     offlineHint: 'The customer can pay, but the confirmation only shows once you are back online.',
     share: 'Send to customer',
   },
@@ -50,7 +50,7 @@ export const charges: typeof ptBR = {
   slipPdf: {
     fileName: 'slip',
     title: 'Bank slip',
-    instructions: 'Pay in your bank’s app: scan the barcode or copy the slip line.',
+    instructions: "Pay in your bank's app: scan the barcode or copy the slip line.",
     paymentLocation: 'Where to pay',
     anyBank: 'Payable at any bank',
     payee: 'Payee',
@@ -82,5 +82,5 @@ export const charges: typeof ptBR = {
     pix: 'PIX received',
     slip: 'Slip paid',
   },
-  closed: { title: 'There is no open charge', message: 'Check the payment’s status in the sale details.' },
+  closed: { title: 'There is no open charge', message: "Check the payment's status in the sale details." },
 };

@@ -19,14 +19,14 @@ export const privacy: typeof ptBR = {
         },
         {
           label: 'Sales and payments',
-          text: 'Amounts, descriptions and the names of those who pay slips or are paid by you. Of a card, only the brand and last 4 digits. A payer’s full tax ID and address, only until the slip is issued.',
+          text: "Amounts, descriptions and the names of those who pay slips or are paid by you. Of a card, only the brand and last 4 digits. A payer's full tax ID and address, only until the slip is issued.",
         },
       ],
     },
     location: {
       title: 'Where it is kept',
       items: [
-        { label: 'In São Paulo', text: 'Account, company and sales data is kept on Google’s servers.' },
+        { label: 'In São Paulo', text: "Account, company and sales data is kept on Google's servers." },
         {
           label: 'In the United States',
           text: 'The sign-in service, Firebase Authentication, keeps your e-mail, protected password, sign-in times and IP addresses. It receives neither your name nor company data.',
@@ -40,11 +40,11 @@ export const privacy: typeof ptBR = {
     recipients: {
       title: 'Who else receives it',
       items: [
-        { label: 'Payment service', text: 'The company’s registration, slip payers and withdrawal destinations.' },
-        { label: 'E-mail service', text: 'Codes and invitations, with their recipients’ addresses.' },
+        { label: 'Payment service', text: "The company's registration, slip payers and withdrawal destinations." },
+        { label: 'E-mail service', text: "Codes and invitations, with their recipients' addresses." },
         {
           label: 'Google',
-          text: 'Technical server logs, with IP addresses, and usage metrics of the slip scanner. The scanner’s images never leave the phone.',
+          text: "Technical server logs, with IP addresses, and usage metrics of the slip scanner. The scanner's images never leave the phone.",
         },
         { label: 'Company integrations', text: 'Sales and payments, if an owner connects another system.' },
       ],
@@ -65,7 +65,7 @@ export const privacy: typeof ptBR = {
       items: [
         {
           label: 'See, correct and delete',
-          text: 'In Account and security you can get a copy of your data, correct your name and delete your account. A company’s only owner first makes someone else an owner or closes it.',
+          text: "In Account and security you can get a copy of your data, correct your name and delete your account. A company's only owner first makes someone else an owner or closes it.",
         },
         { label: 'Complain', text: 'You can turn to the ANPD, which oversees data protection in Brazil.' },
       ],

@@ -12,7 +12,7 @@ export const receivables: typeof ptBR = {
   filters: { scheduled: 'Scheduled', settled: 'Settled', withheld: 'Withheld' },
   movedByHoliday: 'Moved by a holiday: {{holiday}}',
   day: {
-    withheld: '{{amount}} withheld for a refund or chargeback, not in the day’s total.',
+    withheld: "{{amount}} withheld for a refund or chargeback, not in the day's total.",
     empty: 'Nothing to receive on this day.',
     weekend: 'There are no settlements on weekends. Anything due on this day moves to {{date}}.',
     holiday: 'Bank holiday: {{holiday}}. Anything due on this day moves to {{date}}.',
@@ -26,7 +26,7 @@ export const receivables: typeof ptBR = {
     withheld: { title: 'Nothing withheld', message: 'An amount is only withheld after a refund or a chargeback.' },
   },
   holidays: {
-    newYear: 'New Year’s Day',
+    newYear: "New Year's Day",
     carnival: 'Carnival',
     goodFriday: 'Good Friday',
     tiradentes: 'Tiradentes Day',
@@ -34,7 +34,7 @@ export const receivables: typeof ptBR = {
     corpusChristi: 'Corpus Christi',
     independenceDay: 'Independence Day',
     ourLadyOfAparecida: 'Our Lady of Aparecida',
-    allSoulsDay: 'All Souls’ Day',
+    allSoulsDay: "All Souls' Day",
     republicDay: 'Republic Day',
     blackConsciousnessDay: 'Black Consciousness Day',
     christmas: 'Christmas',
