@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
 import { createLogger } from '../../functions/src/core/logger';
 import { createSmtpMailer } from '../../functions/src/core/mailer';
 import { getCompanies } from '../../functions/src/core/references';
@@ -6,6 +8,7 @@ import { startConsole } from '../console/startConsole';
 import { LOGINS } from '../seed/logins';
 import { seedBakery } from '../seed/seedBakery';
 import { exposeOnLan } from './exposeOnLan';
+import { restoreProvider } from './restoreProvider';
 import type { OnStop } from './runScript';
 import { FUNCTIONS_URL, getLocalUrl, LOOPBACK, PORTS } from './settings';
 import { startBackend } from './startBackend';
@@ -15,13 +18,16 @@ import { startWebhookReceiver } from './startWebhookReceiver';
 import { watchFunctions } from './watchFunctions';
 
 const DATA_DIRECTORY = '.dev-data/emulators';
+/** Exists while the seed runs, so that an interrupted one starts over. */
+const SEEDING_MARKER_PATH = '.dev-data/seeding';
 
 export async function startDevelopmentStack({ isOnLan }: { isOnLan: boolean }, onStop: OnStop): Promise<void> {
+  if (existsSync(SEEDING_MARKER_PATH)) await rm(DATA_DIRECTORY, { recursive: true, force: true });
   console.log('Starting the emulators...');
   await startBackend({ dataDirectory: DATA_DIRECTORY, onEmail: printEmail }, onStop);
   await watchFunctions(onStop);
   onStop(() => console.log('\nStopping, and saving the data...'));
-  onStop((await startWebhookReceiver((event) => console.log(`Webhook received: ${JSON.stringify(event)}`))).close);
+  onStop((await startWebhookReceiver((event) => console.log(`Webhook received: ${event.type} ${event.id}`))).close);
 
   const host = isOnLan ? exposeOnLan(onStop) : LOOPBACK;
   const metroStart = startMetro(host, onStop);
@@ -30,7 +36,11 @@ export async function startDevelopmentStack({ isOnLan }: { isOnLan: boolean }, o
   onStop(server.stop);
   if ((await getCompanies(server.context).limit(1).get()).empty) {
     console.log('First run: seeding 60 days of a bakery, which takes about a minute...');
+    await writeFile(SEEDING_MARKER_PATH, '');
     await seedBakery(server);
+    await rm(SEEDING_MARKER_PATH);
+  } else {
+    await restoreProvider(server);
   }
 
   const context = { ...server.context, mailer: createSmtpMailer(server.context.config), logger: createLogger('dev') };
