@@ -69,8 +69,11 @@ describe('changing the password', () => {
     await submitPasswords(owner.password, 'a-brand-new-password');
     await screen.findByText('Password changed');
 
-    await getUsers(getServer().context).doc(owner.id).update({ name: 'Ana Renamed' });
-    expect(await screen.findByText('Ana Renamed')).toBeOnTheScreen();
+    // The listeners are reopening, when the emulator can drop a change, so the write repeats until one is delivered.
+    await waitFor(async () => {
+      await getUsers(getServer().context).doc(owner.id).update({ name: 'Ana Renamed', updatedAt: new Date() });
+      expect(screen.getByText('Ana Renamed')).toBeOnTheScreen();
+    });
     await expect(owner.call('exportPersonalData', {})).rejects.toMatchObject({ code: 'sessionRevoked' });
     const { user } = await signInWithEmailAndPassword(app.backend.passwordAuth, owner.email, 'a-brand-new-password');
     expect(user.uid).toBe(owner.id);
