@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { usePreferencesStore } from '@/store/preferences';
 
 import { createTestCompany } from '../support/TestCompany';
-import { pressButton } from './interactions';
+import { pressButton, pressControl } from './interactions';
 import { renderApp } from './renderApp';
 import { setUpAppTests } from './setUpAppTests';
 
@@ -24,6 +24,18 @@ test("shows a manager the total, the day and the list of their unit's receivable
 
   await screen.findByRole('button', { name: /Credit · 3\sof\s3/ });
   expect(screen.getAllByText('D+1')).toHaveLength(3);
+});
+
+test("lists a manager's settled receivables, without another unit's", async () => {
+  const company = await createTestCompany(getServer(), { unitNames: ['Centro', 'Jardins'] });
+  await company.fund(12_300);
+  await company.fund(45_600, company.unitIds[1]);
+  await renderApp({ user: await company.addMember('manager'), url: RECEIVABLES_URL });
+
+  await pressButton('View as a list');
+  await pressControl('tab', 'Settled');
+
+  expect(await screen.findByRole('button', { name: /Transfer/ })).toHaveTextContent(/123,00/);
 });
 
 test('hides every amount in privacy mode, calendar captions included', async () => {
