@@ -12,7 +12,7 @@ import type {
 /** The one PIX key that the fake does not find. */
 export const UNKNOWN_PIX_KEY = { type: 'email', value: 'desconhecida@example.com' } as const;
 /** Holder of every key but the merchant's own. */
-export const OTHER_HOLDER_NAME = 'Moinho Sul Ltda';
+const OTHER_HOLDER_NAME = 'Moinho Sul Ltda';
 
 export type RequestKind = 'merchant' | 'charge' | 'lookup' | 'payout';
 

@@ -23,12 +23,12 @@ export interface IndexFile {
 // Firestore merges indexes that end in the same sort, so a list needs one index per filter, not one per combination.
 const SORT_FIELDS = ['occurredAt', 'createdAt', 'updatedAt', 'at', 'dueDate'];
 
-export function describeIndex({ collectionGroup, queryScope, fields }: Index) {
+function describeIndex({ collectionGroup, queryScope, fields }: Index) {
   return `${collectionGroup} ${queryScope} (${fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`).join(', ')})`;
 }
 
 /** The two-field indexes that together serve a filtered list; the index itself for any other query. */
-export function splitIndex(index: Index): Index[] {
+function splitIndex(index: Index): Index[] {
   const sortField = index.fields.at(-1);
   const isList =
     index.queryScope === 'COLLECTION' && index.fields.length > 2 && SORT_FIELDS.includes(sortField?.fieldPath ?? '');

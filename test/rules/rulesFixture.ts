@@ -19,7 +19,7 @@ interface ReadAccess {
 }
 
 /** A collection added to CompanyCollections is a type error here until it is covered. */
-export const READ_ACCESS: Record<CompanyCollectionName, ReadAccess> = {
+const READ_ACCESS: Record<CompanyCollectionName, ReadAccess> = {
   members: { permission: 'manageMembers', scope: 'company' },
   invitations: { permission: 'manageMembers', scope: 'company' },
   units: { permission: 'viewSales', scope: 'unit' },

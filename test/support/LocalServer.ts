@@ -20,7 +20,7 @@ export interface LogRecord {
 }
 
 /** Follows the machine's clock until it is set. */
-export class TestClock {
+class TestClock {
   private fixedMs: number | null = null;
 
   getNow = (): Date => new Date(this.fixedMs ?? Date.now());

@@ -9,7 +9,7 @@ interface InboxEmail {
 }
 
 /** The messages that maildev received for `address`, oldest first. */
-export async function listInboxEmails(address: string): Promise<InboxEmail[]> {
+async function listInboxEmails(address: string): Promise<InboxEmail[]> {
   const emails = (await (await fetch(`${getLocalUrl('inbox')}/api/email`)).json()) as InboxEmail[];
   return emails
     .filter((email) => email.to.some((recipient) => recipient.address === address))

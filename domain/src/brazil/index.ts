@@ -1,8 +1,7 @@
 export { buildBankSlipBarcode } from './buildBankSlipBarcode';
-export { parseErrorCodes } from './errors';
 export { extractSlipLine } from './extractSlipLine';
 export { parseSlipLine, type ParsedSlip } from './parseSlipLine';
 export { formatPixKey, getPixKeyDisplay, parsePixKey, pixKeyTypes, type PixKey, type PixKeyType } from './pixKey';
 export { getLastPayableDate, type SlipKind } from './slipDueDate';
 export { formatSlipLine, getSlipLine } from './slipLayout';
-export { formatTaxId, formatTaxIdInput, getTaxIdDisplay, parseTaxId, type TaxId } from './taxId';
+export { formatTaxIdInput, getTaxIdDisplay, parseTaxId } from './taxId';

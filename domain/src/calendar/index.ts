@@ -1,4 +1,4 @@
-export { getBankHoliday, type BankHoliday } from './bankHolidays';
+export { getBankHoliday } from './bankHolidays';
 export { getBusinessDayOnOrAfter, getHolidayBetween, isBusinessDay } from './businessDays';
 export {
   addCalendarDays,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { amountCentsSchema, emailCodeSchema, idSchema, pixKeySchema } from '../fields';
 import type { OperationDefinition } from '../operationDefinition';
 
-export const MIN_WITHDRAWAL_CENTS = 100;
+const MIN_WITHDRAWAL_CENTS = 100;
 export const MAX_DAILY_WITHDRAWALS = 5;
 export const REFUND_WINDOW_DAYS = 90;
 

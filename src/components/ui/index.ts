@@ -25,7 +25,7 @@ export { useIsCompactWidth, useIsLargeText } from './layout';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { MonthCalendar } from './MonthCalendar';
-export { OptionList, type Option } from './OptionList';
+export { OptionList } from './OptionList';
 export { OverlayContext, OverlayHost } from './OverlayHost';
 export { resolvePeriod, type Period, type PeriodPreset } from './period';
 export { PeriodChip } from './PeriodChip';
