@@ -26,6 +26,16 @@ function stopWithScript(child: ChildProcess, onStop: OnStop): void {
   });
 }
 
+/** The Firebase CLI leaves a child running when it is stopped while it reloads the functions. */
+function killProcessGroup({ pid }: ChildProcess): void {
+  try {
+    if (pid !== undefined) process.kill(-pid, 'SIGKILL');
+  } catch (error) {
+    const isGroupEmpty = error instanceof Error && 'code' in error && error.code === 'ESRCH';
+    if (!isGroupEmpty) throw error;
+  }
+}
+
 /** Resolves once the service is ready. If it exits on its own, the script fails. */
 export function startService(options: ServiceOptions, onStop: OnStop): Promise<void> {
   const [command, ...commandArguments] = options.command;
@@ -43,6 +53,7 @@ export function startService(options: ServiceOptions, onStop: OnStop): Promise<v
     throw new SetupError(`${options.name} stopped unexpectedly; see ${logPath}.`);
   }
   child.on('exit', reportExit);
+  onStop(() => killProcessGroup(child));
   stopWithScript(child, onStop);
   onStop(() => void child.off('exit', reportExit));
 
