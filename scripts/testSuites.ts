@@ -29,7 +29,7 @@ const DEFAULT_SUITES: Record<string, Suite> = {
   server: createSuite('vitest', 'run', '--project', 'server'),
   faults: createSuite('vitest', 'run', '--project', 'faults'),
   app: createSuite('jest'),
-  browser: createBrowserSuite('--project', 'pt-BR'),
+  browser: createBrowserSuite('--project=pt-BR'),
   indexes: createSuite('vitest', 'run', '--project', 'indexes'),
 };
 
