@@ -3,6 +3,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { createLogger } from '../../functions/src/core/logger';
 import { createSmtpMailer } from '../../functions/src/core/mailer';
 import { getCompanies } from '../../functions/src/core/references';
+import { findEmailCode } from '../../test/support/findEmailCode';
 import { startSharedServer } from '../../test/support/startSharedServer';
 import { startConsole } from '../console/startConsole';
 import { LOGINS } from '../seed/logins';
@@ -51,7 +52,7 @@ export async function startDevelopmentStack({ isOnLan }: { isOnLan: boolean }, o
 }
 
 function printEmail(email: { to: { address: string }[]; subject: string; text?: string }): void {
-  const code = email.text?.match(/\b\d{6}\b/)?.[0];
+  const code = findEmailCode(email);
   console.log(`E-mail to ${email.to[0]?.address}: ${code ? `code ${code}` : email.subject}`);
 }
 

@@ -12,6 +12,7 @@ import type { Email } from '../../functions/src/core/mailer';
 import { createProviderWebhook } from '../../functions/src/provider/createProviderWebhook';
 import { FakeProviderClient } from '../fakeProvider/FakeProviderClient';
 import { startFakeProvider } from '../fakeProvider/startFakeProvider';
+import { findEmailCode } from './findEmailCode';
 
 export interface LogRecord {
   severity: 'info' | 'warn' | 'error';
@@ -95,7 +96,7 @@ export async function startLocalServer({ projectId, parameters, sharedProviderUr
     },
 
     getLatestCode(address: string): string {
-      const code = emails.findLast((email) => email.to === address)?.text.match(/\b\d{6}\b/)?.[0];
+      const code = findEmailCode(emails.findLast((email) => email.to === address));
       if (!code) throw new Error(`No e-mail with a code was sent to ${address}`);
       return code;
     },

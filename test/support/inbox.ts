@@ -1,4 +1,5 @@
 import { getLocalUrl } from '../../dev/stack/settings';
+import { findEmailCode } from './findEmailCode';
 
 interface InboxEmail {
   to: { address: string }[];
@@ -17,7 +18,7 @@ async function listInboxEmails(address: string): Promise<InboxEmail[]> {
 }
 
 export async function getInboxCode(address: string): Promise<string> {
-  const code = (await listInboxEmails(address)).at(-1)?.text.match(/\b\d{6}\b/)?.[0];
+  const code = findEmailCode((await listInboxEmails(address)).at(-1));
   if (!code) throw new Error(`maildev holds no code for ${address}`);
   return code;
 }
